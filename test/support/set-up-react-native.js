@@ -1,0 +1,6 @@
+// Loads the Jest mocks that the view libraries ship for their native halves.
+
+import 'react-native-gesture-handler/jestSetup'
+
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'))
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
