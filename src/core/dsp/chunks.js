@@ -1,0 +1,12 @@
+// Splits a pass over a long signal into task steps.
+
+// The costliest pass, eight filter sections, takes about 5 ms on Hermes for a chunk of this size.
+export const CHUNK_FRAME_COUNT = 16384
+
+// Calls process_chunk(chunk, offset) on consecutive views of `samples`, and yields after each.
+export function * for_each_chunk (samples, process_chunk) {
+  for (let offset = 0; offset < samples.length; offset += CHUNK_FRAME_COUNT) {
+    process_chunk(samples.subarray(offset, offset + CHUNK_FRAME_COUNT), offset)
+    yield
+  }
+}
