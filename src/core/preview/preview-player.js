@@ -1,0 +1,104 @@
+// Preview: plays the bundled guitar loop through a room, with live Mix and Length. It holds the playback session only
+// while it is audible, and never holds two at once.
+
+import { createStore } from 'zustand/vanilla'
+
+import { read_audio_file } from '#core/audio-file/read-audio-file.js'
+import { UserError } from '#core/errors.js'
+
+import { start_preview_graph, STOP_FADE_MS } from './preview-graph.js'
+import { count_audible_frames } from './preview-impulse.js'
+import { watch_for_stop_events } from './stop-events.js'
+
+const GUITAR_LOOP_ASSET = 'audio/guitar-loop.wav'
+const INITIAL_STATE = Object.freeze({ status: 'stopped', mix_percent: 30, length_percent: 100, error: null })
+const PLAYBACK_FAILURE = Object.freeze({
+  message: 'The preview could not be played',
+  detail: 'End any call in progress, then try again.'
+})
+
+const wait_for_duration = (duration_ms) => new Promise((resolve) => setTimeout(resolve, duration_ms))
+
+export const create_preview_player = ({ platform, directories, run_task }) => {
+  const { audio, app_state, files } = platform
+  const store = createStore(() => INITIAL_STATE)
+  let loop_samples = null
+  // { controller, stop_watching, playback_opening, graph } from play() until stop(); the last two start as null.
+  let active_preview = null
+  let last_release = Promise.resolve()
+
+  const release_playback = async ({ playback_opening, graph }) => {
+    const playback = await playback_opening
+    if (graph) await wait_for_duration(STOP_FADE_MS)
+    await playback.close()
+  }
+
+  const stop = () => {
+    const preview = active_preview
+    if (!preview) return
+    active_preview = null
+    preview.controller.abort()
+    preview.stop_watching()
+    preview.graph?.stop()
+    // A session that failed to open or to close must not block the next one.
+    if (preview.playback_opening) last_release = release_playback(preview).catch(() => {})
+    store.setState({ status: 'stopped' })
+  }
+
+  const start_preview = async ({ preview, metadata, read_channels }) => {
+    const { signal } = preview.controller
+    const path = `${directories.assets}/${GUITAR_LOOP_ASSET}`
+    loop_samples ??= (await read_audio_file({ files, path, run_task, signal })).channels[0]
+    const channels = await read_channels({ signal })
+    const audible_frame_count = await run_task({ steps: count_audible_frames({ channels }), signal })
+
+    await last_release
+    if (signal.aborted) return
+    preview.playback_opening = audio.open_playback()
+    const { context } = await preview.playback_opening
+    if (signal.aborted) return
+
+    const { mix_percent, length_percent } = store.getState()
+    const impulse = { channels, audible_frame_count, wet_gain: metadata.wetGain }
+    preview.graph = start_preview_graph({ context, loop_samples, impulse, mix_percent, length_percent })
+    store.setState({ status: 'playing' })
+  }
+
+  // Never rejects. Resolves once the preview is playing, has failed or was stopped.
+  const play = async ({ metadata, read_channels }) => {
+    stop()
+    const preview = {
+      controller: new AbortController(),
+      stop_watching: watch_for_stop_events({ audio, app_state, on_stop: stop }),
+      playback_opening: null,
+      graph: null
+    }
+    active_preview = preview
+    store.setState({ status: 'loading', error: null })
+    try {
+      await start_preview({ preview, metadata, read_channels })
+    } catch (error) {
+      if (active_preview !== preview) return
+      stop()
+      const { message, detail } = error instanceof UserError ? error : PLAYBACK_FAILURE
+      store.setState({ error: { message, detail } })
+    }
+  }
+
+  const set_mix = (mix_percent) => {
+    store.setState({ mix_percent })
+    active_preview?.graph?.set_mix(mix_percent)
+  }
+
+  const set_length = (length_percent) => {
+    store.setState({ length_percent })
+    active_preview?.graph?.set_length(length_percent)
+  }
+
+  const reset = () => {
+    stop()
+    store.setState(INITIAL_STATE)
+  }
+
+  return { store, play, stop, set_mix, set_length, reset }
+}
