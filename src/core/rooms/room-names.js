@@ -1,0 +1,83 @@
+// The rules for room names, and search by name. Lengths count Unicode code points, so a cut never splits a surrogate
+// pair.
+
+export const MAX_NAME_LENGTH = 40
+
+// eslint-disable-next-line no-control-regex -- pasted text and file names contain tabs and line breaks
+const CONTROL_CHARACTERS = /[\u0000-\u001f\u007f-\u009f\u2028\u2029]+/g
+// An unpaired surrogate cannot be written as UTF-8. A directional override would reorder the text around the name.
+const FORBIDDEN_CHARACTER = /^[\ud800-\udfff\u202a-\u202e\u2066-\u2069]$/
+// Zero-width characters are trimmed like spaces, so that no name is invisible. Inside a name, they join emoji.
+const BLANK_EDGES = /^[\s\u200b-\u200f\u2060]+|[\s\u200b-\u200f\u2060]+$/g
+
+const NON_ASCII_CHARACTERS = /[^ -~]/g
+// What Unicode decomposition leaves unchanged, including the quotation marks that the iOS keyboard substitutes.
+const SEARCH_EQUIVALENTS = {
+  ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', đ: 'd', ł: 'l', ı: 'i', ς: 'σ', '‘': "'", '’': "'", '“': '"', '”': '"'
+}
+
+const truncate_text = (text, character_count) =>
+  text.length <= character_count ? text : Array.from(text).slice(0, character_count).join('')
+
+const trim_text = (text) => text.replace(BLANK_EDGES, '')
+
+export const count_characters = (text) => Array.from(text).length
+
+export const limit_name = (text) => truncate_text(text, MAX_NAME_LENGTH)
+
+// Returns the name that `text` is stored as, or '' if nothing visible is left.
+export const normalise_name = (text) => {
+  const characters = Array.from(text.replace(CONTROL_CHARACTERS, ' '))
+  const clean_text = characters.filter((character) => !FORBIDDEN_CHARACTER.test(character)).join('')
+  return trim_text(limit_name(trim_text(clean_text.normalize('NFC'))))
+}
+
+const get_lower_case_names = (rooms) => new Set(rooms.map((room) => room.name.toLowerCase()))
+
+// Returns `name`, or `name` with the lowest number from 2 that no room in `rooms` has. `name` must be normalised.
+export const get_unique_name = ({ name, rooms }) => {
+  const used_names = get_lower_case_names(rooms)
+  let base_name = name
+  let unique_name = name
+  for (let number = 2; used_names.has(unique_name.toLowerCase()); number++) {
+    const suffix = ` ${number}`
+    base_name = truncate_text(base_name, MAX_NAME_LENGTH - suffix.length).trimEnd()
+    unique_name = base_name + suffix
+  }
+  return unique_name
+}
+
+export const get_default_name = ({ rooms }) => {
+  const used_names = get_lower_case_names(rooms)
+  let number = 1
+  while (used_names.has(`room ${number}`)) number++
+  return `Room ${number}`
+}
+
+const fold_character = (character) => {
+  const is_combining_accent = character >= '\u0300' && character <= '\u036f'
+  return is_combining_accent ? '' : SEARCH_EQUIVALENTS[character] ?? character
+}
+
+const fold_text = (text) => text.normalize('NFKD').toLowerCase().replace(NON_ASCII_CHARACTERS, fold_character)
+
+// A search runs on every keystroke. Rooms are immutable, so each name is folded once.
+const folded_names = new WeakMap()
+
+const get_folded_name = (room) => {
+  let folded_name = folded_names.get(room)
+  if (folded_name === undefined) {
+    folded_name = fold_text(room.name)
+    folded_names.set(room, folded_name)
+  }
+  return folded_name
+}
+
+// Returns the rooms whose name contains every word of `query`, ignoring case and accents.
+export const search_rooms = ({ rooms, query }) => {
+  let matches = rooms
+  for (const word of fold_text(query).match(/\S+/g) ?? []) {
+    matches = matches.filter((room) => get_folded_name(room).includes(word))
+  }
+  return matches
+}
