@@ -10,3 +10,10 @@ export function * for_each_chunk (samples, process_chunk) {
     yield
   }
 }
+
+// Runs the generator function `process_channel` on each channel in turn, and returns the results.
+export function * map_channels (channels, process_channel) {
+  const results = []
+  for (const samples of channels) results.push(yield * process_channel(samples))
+  return results
+}
