@@ -1,0 +1,89 @@
+// `platform.audio` over a simulated microphone, speaker and room. Preview plays through the AudioContext handed in.
+
+import { create_emitter } from '#core/capture/emitter.js'
+import { NOISE_REFERENCE_SEC } from '#core/capture/timings.js'
+import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
+import {
+  simulate_background_noise, simulate_clap_recording, simulate_tone_recording
+} from '#dev/simulation/recordings.js'
+
+import { start_simulated_recorder } from './simulated-recorder.js'
+
+const SESSION_ACTIVATION_MS = 60
+
+// `format` is { device, sample_rate, inputs }, as dev/simulation/recordings.js takes them. `measurement_output`
+// replaces the route's output while the microphone is open.
+export const create_simulated_audio = ({ route, format = {}, measurement_output, create_audio_context }) => {
+  const { sample_rate = ROOM_SAMPLE_RATE } = format
+  const route_changes = create_emitter()
+  const interruptions = create_emitter()
+  let recorder = null
+  let sweep_response = null
+  let is_recorder_responding = true
+  let is_microphone_open = false
+  let open_playback_count = 0
+
+  const play = () => {
+    if (sweep_response) recorder.insert_sound({ channels: sweep_response, start_frame: recorder.get_current_frame() })
+  }
+
+  const open_microphone = async ({ on_audio }) => {
+    if (is_microphone_open) throw new Error('open_microphone() was called before the previous close().')
+    is_microphone_open = true
+    await new Promise((resolve) => setTimeout(resolve, SESSION_ACTIVATION_MS))
+    const { channels: background } = simulate_background_noise({ ...format, seed: 1, duration_sec: 1 })
+    const deliver_buffer = (buffer) => { if (is_recorder_responding) on_audio(buffer) }
+    recorder = start_simulated_recorder({ sample_rate, background, on_audio: deliver_buffer })
+    route_changes.emit()
+
+    const close = async () => {
+      recorder.stop()
+      recorder = null
+      sweep_response = null
+      is_microphone_open = false
+      route_changes.emit()
+    }
+    return { sample_rate, channel_count: background.length, play, close }
+  }
+
+  const open_playback = async () => {
+    const context = create_audio_context()
+    open_playback_count++
+    const close = async () => {
+      open_playback_count--
+      await context.close()
+    }
+    return { context, close }
+  }
+
+  // Decides what the open microphone hears of a capture that begins now: a clap, or the room's answer to play().
+  const simulate_capture = ({ method, ...parameters }) => {
+    if (method === 'clap') {
+      const start_frame = recorder.get_current_frame()
+      recorder.insert_sound({ channels: simulate_clap_recording({ ...format, ...parameters }).channels, start_frame })
+      return
+    }
+    const { channels } = simulate_tone_recording({ ...format, ...parameters })
+    const noise_frame_count = NOISE_REFERENCE_SEC * sample_rate
+    recorder.set_background(channels.map((samples) => samples.subarray(0, noise_frame_count)))
+    sweep_response = channels.map((samples) => samples.subarray(noise_frame_count))
+  }
+
+  return {
+    get_route: async () => recorder && measurement_output ? { ...route, output: measurement_output } : route,
+    on_route_change: route_changes.subscribe,
+    on_interruption: interruptions.subscribe,
+    open_microphone,
+    open_playback,
+
+    simulate_capture,
+    interrupt: interruptions.emit,
+    set_route: (changes) => {
+      route = { ...route, ...changes }
+      route_changes.emit()
+    },
+    set_recorder_responding: (is_responding) => { is_recorder_responding = is_responding },
+    is_microphone_open: () => is_microphone_open,
+    is_playback_open: () => open_playback_count > 0
+  }
+}
