@@ -41,6 +41,14 @@ export const create_review_store = ({ files, directories, room_store, run_task }
     return room
   }
 
+  const save_replaced_reviews = async () => {
+    while (replaced_reviews.length > 0) {
+      const { id, draft, name } = replaced_reviews[0]
+      await save_review({ id, draft, name: normalise_name(name) || suggest_name({ draft, room_store }) })
+      replaced_reviews.shift()
+    }
+  }
+
   // Call after room_store.open(). A draft that cannot be read now stays on disk for the next launch.
   const open = () => enqueue_best_effort(async () => {
     const review = await pending_capture.read_review()
@@ -56,10 +64,7 @@ export const create_review_store = ({ files, directories, room_store, run_task }
     show_review({ draft })
     const review = store.getState()
     return enqueue_best_effort(async () => {
-      while (replaced_reviews.length > 0) {
-        await save_review(replaced_reviews[0])
-        replaced_reviews.shift()
-      }
+      await save_replaced_reviews()
       await pending_capture.write_review(review)
       persisted_id = review.id
     })
