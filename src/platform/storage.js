@@ -1,0 +1,10 @@
+// Key-value storage private to the app. AsyncStorage's default instance excludes itself from iOS backups.
+
+import AsyncStorage from '@react-native-async-storage/async-storage'
+
+export const storage = {
+  get_all_keys: () => AsyncStorage.getAllKeys(),
+  get_many: ({ keys }) => AsyncStorage.getMany(keys),
+  set_many: ({ entries }) => AsyncStorage.setMany(entries),
+  remove_many: ({ keys }) => AsyncStorage.removeMany(keys)
+}
