@@ -4,16 +4,9 @@
 import { get_json_path, get_wav_path } from '#core/rooms/room-files.js'
 
 import { write_sample_library } from './sample-library.js'
-import { create_file_error, inject_faults } from './stand-ins/faults.js'
+import { create_file_error, get_full_disk_error, inject_faults } from './stand-ins/faults.js'
 import { create_memory_files } from './stand-ins/memory-files.js'
 import { create_memory_storage } from './stand-ins/memory-storage.js'
-
-const ALLOCATING_OPERATIONS = ['write_text', 'write_bytes', 'append_bytes', 'copy_file']
-
-// The cache keeps working, so that a capture or an import gets as far as Save.
-export const get_full_disk_error = ({ operation, destination_path, path = destination_path }) =>
-  ALLOCATING_OPERATIONS.includes(operation) && !path.startsWith('/cache/') &&
-  create_file_error({ code: 'ENOSPC', path })
 
 // `damage_room` receives the newest sample room, "Stairwell".
 export const STORAGE_SCENARIOS = {

@@ -1,6 +1,13 @@
 // Fault injection for `platform.files` and `platform.storage`.
 
+const ALLOCATING_OPERATIONS = ['write_text', 'write_bytes', 'append_bytes', 'copy_file']
+
 export const create_file_error = ({ code, path }) => Object.assign(new Error(`${code}: ${path}`), { code })
+
+// A `get_error` for inject_faults(). The cache keeps working, so that a capture or an import gets as far as Save.
+export const get_full_disk_error = ({ operation, destination_path, path = destination_path }) =>
+  ALLOCATING_OPERATIONS.includes(operation) && !path.startsWith('/cache/') &&
+  create_file_error({ code: 'ENOSPC', path })
 
 // Returns a copy of `target` that calls `get_error({ operation, ...parameters })` before each method. If that returns
 // an error, the call rejects with it and has no effect.

@@ -1,13 +1,15 @@
-// A PickedFile over `files`. As on the phone, open() makes a copy in the cache and release() removes that copy.
+// A PickedFile over the in-memory files: open() puts the bytes at a path in the cache, and release() removes them.
 
-let copy_count = 0
+let picked_count = 0
 
-export const create_picked_file = ({ files, name, load_bytes }) => ({
-  name,
-  open: async () => {
-    const { cache } = await files.get_directories()
-    const path = `${cache}/picked-${++copy_count}`
-    await files.write_bytes({ path, bytes: await load_bytes() })
-    return { path, release: () => files.remove({ path }) }
+export const create_picked_file = ({ files, name, load_bytes }) => {
+  const path = `/cache/picked-${++picked_count}`
+  return {
+    name,
+    open: async () => {
+      await files.write_bytes({ path, bytes: await load_bytes() })
+      return { path }
+    },
+    release: () => files.remove({ path })
   }
-})
+}

@@ -42,13 +42,13 @@ export const create_importer = ({ files, room_store, review_store, run_task }) =
   const is_single_file = (batch) => batch === current_batch && store.getState().status === 'reading'
 
   const read_draft = async ({ batch, picked_file }) => {
-    const { path, release } = await picked_file.open()
     try {
+      const { path } = await picked_file.open()
       const on_progress = (progress) => update_state(batch, { progress })
       const { signal } = batch.controller
       return await import_file({ files, path, file_name: picked_file.name, run_task, signal, on_progress })
     } finally {
-      await run_best_effort(release)
+      await run_best_effort(picked_file.release)
     }
   }
 
@@ -99,6 +99,7 @@ export const create_importer = ({ files, room_store, review_store, run_task }) =
       await import_picked_file({ batch, picked_file: queued_files.shift() })
     }
     finish_batch(batch, { status: 'finished', current_name: '', was_stopped: signal.aborted })
+    for (const unread_file of queued_files) await run_best_effort(unread_file.release)
   }
 
   // Sets the status before it returns, and resolves when the batch ends. Files that arrive during a batch join it.
