@@ -1,6 +1,5 @@
 // The simulated phones that `?scenario=NAME` and the tests choose from.
 
-import { create_room } from '#dev/simulation/room.js'
 import { create_simulated_app_state } from '#dev/stand-ins/simulated-app-state.js'
 import { create_simulated_audio } from '#dev/stand-ins/simulated-audio.js'
 import { create_simulated_keep_awake } from '#dev/stand-ins/simulated-keep-awake.js'
@@ -103,8 +102,8 @@ export const create_simulated_hardware = ({ scenario_name = 'default', create_au
     if (fault.is_recorder_dead || fault.is_silent) return
 
     const method = tag === 'clap-capture' ? 'clap' : 'tone'
-    const room = create_room({ seed: room_seed, rt60_sec })
-    audio.simulate_capture({ method, seed: room_seed, room, ...scenario.recording, ...fault.recording })
+    const recording = { ...scenario.recording, ...fault.recording }
+    audio.simulate_capture({ method, seed: room_seed, rt60_sec, recording })
   }
 
   const end_attempt = () => {

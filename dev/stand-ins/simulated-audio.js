@@ -6,10 +6,13 @@ import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
 import {
   simulate_background_noise, simulate_clap_recording, simulate_tone_recording
 } from '#dev/simulation/recordings.js'
+import { create_room } from '#dev/simulation/room.js'
 
 import { start_simulated_recorder } from './simulated-recorder.js'
 
 const SESSION_ACTIVATION_MS = 60
+// Simulating a room blocks the thread for a few hundred milliseconds, so the screen responds to Start first.
+const SIMULATION_DELAY_MS = 150
 
 // `format` is { device, sample_rate, inputs }, as dev/simulation/recordings.js takes them. `measurement_output`
 // replaces the route's output while the microphone is open.
@@ -18,6 +21,7 @@ export const create_simulated_audio = ({ route, format = {}, measurement_output,
   const route_changes = create_emitter()
   const interruptions = create_emitter()
   let recorder = null
+  let simulation_timer = null
   let sweep_response = null
   let is_recorder_responding = true
   let is_microphone_open = false
@@ -37,6 +41,7 @@ export const create_simulated_audio = ({ route, format = {}, measurement_output,
     route_changes.emit()
 
     const close = async () => {
+      clearTimeout(simulation_timer)
       recorder.stop()
       recorder = null
       sweep_response = null
@@ -56,17 +61,21 @@ export const create_simulated_audio = ({ route, format = {}, measurement_output,
     return { context, close }
   }
 
-  // Decides what the open microphone hears of a capture that begins now: a clap, or the room's answer to play().
-  const simulate_capture = ({ method, ...parameters }) => {
-    if (method === 'clap') {
-      const start_frame = recorder.get_current_frame()
-      recorder.insert_sound({ channels: simulate_clap_recording({ ...format, ...parameters }).channels, start_frame })
-      return
-    }
-    const { channels } = simulate_tone_recording({ ...format, ...parameters })
+  const prepare_tone = (parameters) => {
+    const { channels } = simulate_tone_recording(parameters)
     const noise_frame_count = NOISE_REFERENCE_SEC * sample_rate
     recorder.set_background(channels.map((samples) => samples.subarray(0, noise_frame_count)))
     sweep_response = channels.map((samples) => samples.subarray(noise_frame_count))
+  }
+
+  // Decides what the open microphone hears of a capture that begins now: a clap, or the room's response to play().
+  const simulate_capture = ({ method, seed, rt60_sec, recording }) => {
+    const start_frame = recorder.get_current_frame()
+    simulation_timer = setTimeout(() => {
+      const parameters = { ...format, ...recording, seed, room: create_room({ seed, rt60_sec }) }
+      if (method === 'tone') prepare_tone(parameters)
+      else recorder.insert_sound({ channels: simulate_clap_recording(parameters).channels, start_frame })
+    }, SIMULATION_DELAY_MS)
   }
 
   return {

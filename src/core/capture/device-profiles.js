@@ -2,6 +2,7 @@
 // through it.
 
 import { read_audio_file } from '#core/audio-file/read-audio-file.js'
+import { parse_json_object } from '#core/storage/read-json.js'
 
 import { find_external_port } from './route-rules.js'
 
@@ -33,11 +34,8 @@ export const load_compensation = async ({ method, route, files, directories, run
 
 // An absent or damaged value counts as empty: every tone capture rebuilds the profile of its device.
 const parse_profiles = (text) => {
-  try {
-    return JSON.parse(text).profiles.filter((profile) => typeof profile?.id === 'string')
-  } catch {
-    return []
-  }
+  const { profiles } = parse_json_object(text)
+  return Array.isArray(profiles) ? profiles.filter((profile) => typeof profile?.id === 'string') : []
 }
 
 export const save_device_profile = async ({ storage, route, latency_frames }) => {

@@ -3,6 +3,8 @@
 
 import { COUNTDOWN_SEC, NOISE_REFERENCE_SEC, SWEEP_SEC, TONE_TAIL_SEC } from './timings.js'
 
+// Half a buffer. A buffer that is no later than this cannot have another waiting behind it.
+const MAX_DELIVERY_DELAY_MS = 20
 // A backlog drains within milliseconds. A lag that lasts this long comes from dropped buffers or a change of the
 // system clock, and waiting will not reduce it.
 const BACKLOG_TIMEOUT_MS = 1000
@@ -24,7 +26,7 @@ const record_countdown = async ({ read, sample_rate }) => {
     frame_count += channels[0].length
     const lag_ms = Date.now() - 1000 * frame_count / sample_rate
     minimum_lag_ms = Math.min(minimum_lag_ms, lag_ms)
-    has_backlog = lag_ms - minimum_lag_ms >= 1000 * channels[0].length / sample_rate
+    has_backlog = lag_ms - minimum_lag_ms > MAX_DELIVERY_DELAY_MS
   }
   const is_counting = () => frame_count < COUNTDOWN_SEC * sample_rate
   const is_draining = (start_ms) => has_backlog && Date.now() - start_ms < BACKLOG_TIMEOUT_MS

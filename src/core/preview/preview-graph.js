@@ -1,6 +1,6 @@
 // The Web Audio graph that plays a loop through a room:
 //
-//   loop --------------------------------------> dry gain --+--> output gain --> destination
+//   loop -----------------------------------------> dry gain --+--> output gain --> destination
 //   loop --> fade in --> convolver --> fade out --> wet gain --+
 //
 // Each branch has its own source. react-native-audio-api's GainNode scales the buffer of its input in place, so a
@@ -11,8 +11,9 @@ import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
 
 import { create_impulse_buffer, get_impulse_extent } from './preview-impulse.js'
 
-// `wet_gain` levels a room for pink noise. A held note that meets a resonance peaks well above that level.
-const HEADROOM_DB = -9
+// `wet_gain` levels a room for pink noise, but a held note that meets a resonance peaks up to 3 dB higher in measured
+// rooms. The loop peaks at -6 dBFS, so this leaves 9 dB of headroom.
+const OUTPUT_GAIN_DB = -3
 // Scheduling ahead lets two sources start on the same frame.
 const START_DELAY_SEC = 0.05
 // Exponential time constants. After 10 of them a fade is at -87 dB, and its nodes can be dropped without a click.
@@ -48,7 +49,7 @@ export const start_preview_graph = ({ context, loop_samples, impulse, mix_percen
     return source
   }
 
-  const output = create_gain({ value: db_to_amplitude(HEADROOM_DB), destination: context.destination })
+  const output = create_gain({ value: db_to_amplitude(OUTPUT_GAIN_DB), destination: context.destination })
   const dry = create_gain({ value: get_mix_gains(mix_percent).dry, destination: output })
   const wet = create_gain({ value: get_mix_gains(mix_percent).wet, destination: output })
 
