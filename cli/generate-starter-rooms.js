@@ -23,5 +23,6 @@ for (const design of STARTER_DESIGNS) {
   const channels = render_reflections(design).map((samples) => apply_absorption({ samples, design }))
   const draft = await run_task({ steps: create_draft({ channels, source: 'starter' }) })
   const room = await write_room_files({ files, directory, run_task, draft, id, name, created_at })
-  console.log(`${name}: RT60 ${room.rt60Sec} s, by octave ${room.rt60BandsSec.join(', ')}`)
+  const octave_list = room.rt60BandsSec.map((rt60_sec) => rt60_sec.toFixed(2)).join(', ')
+  console.log(`${name}: RT60 ${room.rt60Sec.toFixed(2)} s, by octave ${octave_list}`)
 }

@@ -2,6 +2,7 @@
 // from the image-source method (Allen and Berkley, 1979). The energy that the walls scatter arrives from random
 // directions at a growing density. Time 0 is the arrival of the direct sound, which is left out: the dry signal is it.
 
+import { apply_fade_in } from '#core/dsp/fades.js'
 import { create_random } from '#core/dsp/random.js'
 import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
 
@@ -10,7 +11,7 @@ export const SPEED_OF_SOUND_M_PER_SEC = 343
 // Along each axis. With a scattering of 0.2 or more, further images keep under 2 % of the energy.
 const MAX_IMAGE_INDEX = 18
 // Rough surfaces and furniture split each reflection of the empty room into about this many.
-const SCATTERED_PER_MIRRORED = 12
+const SCATTERED_PER_MIRRORED = 25
 // Two cardioids, each turned this far from the front. Level differences keep the image wide and the mono sum even.
 const MICROPHONE_ANGLE_RAD = 65 * Math.PI / 180
 
@@ -79,7 +80,7 @@ const create_scattered_reflections = ({ design, start_m }) => {
 
 // `side` is 1 for the left microphone and -1 for the right.
 const render_microphone = ({ design, reflections, side }) => {
-  const { source_m, listener_m, spacing_m, length_sec } = design
+  const { source_m, listener_m, spacing_m, swell_sec, length_sec } = design
   const front_rad = Math.atan2(source_m[1] - listener_m[1], source_m[0] - listener_m[0])
   const project_direction = ([x, y], angle_rad) =>
     x * Math.cos(front_rad + side * angle_rad) + y * Math.sin(front_rad + side * angle_rad)
@@ -92,6 +93,7 @@ const render_microphone = ({ design, reflections, side }) => {
     const cardioid_gain = 0.5 + 0.5 * project_direction(direction, MICROPHONE_ANGLE_RAD)
     if (frame < samples.length) samples[frame] += amplitude * cardioid_gain
   }
+  apply_fade_in({ samples, frame_count: Math.round(swell_sec * ROOM_SAMPLE_RATE) })
   return samples
 }
 
