@@ -1,0 +1,82 @@
+#include "engine/channel-convolver.hpp"
+
+#include <algorithm>
+#include <cmath>
+
+namespace afterroom {
+namespace {
+
+constexpr double LENGTH_CROSSFADE_SEC = 0.04;
+
+}  // namespace
+
+ChannelConvolver::ChannelConvolver(const ImpulseTaps& taps, std::span<const LevelLayout> layouts,
+                                   std::span<const Fft> ffts, double sample_rate)
+    : taps_(taps),
+      largest_layout_(layouts.front()),
+      crossfade_frame_count_(std::lround(LENGTH_CROSSFADE_SEC * sample_rate)),
+      input_(2 * largest_layout_.block_size),
+      direct_level_(taps) {
+  for (std::size_t index = 0; index < layouts.size(); ++index) {
+    if (layouts[index].delay > 0) {
+      tail_levels_.emplace_back(layouts[index], taps, ffts[index]);
+    } else {
+      head_levels_.emplace_back(layouts[index], taps, ffts[index]);
+    }
+  }
+}
+
+void ChannelConvolver::process(const float* input, float* output, std::size_t frame_count, float length_percent) {
+  std::fill_n(output, frame_count, 0.0f);
+  for (std::size_t offset = 0; offset < frame_count;) {
+    const std::size_t count = std::min(frame_count - offset, count_frames_to_block_end(frame_, HEAD_BLOCK_SIZE));
+    float* stored_input = input_.get_samples(frame_);
+    std::copy_n(input + offset, count, stored_input);
+    if (get_block_offset(frame_, largest_layout_.block_size) == 0) latch_length(length_percent);
+    render_levels({frame_, count, stored_input, output + offset});
+    frame_ += count;
+    offset += count;
+  }
+}
+
+void ChannelConvolver::reset() {
+  frame_ = 0;
+  for (TailLevel& level : tail_levels_) level.reset();
+}
+
+// A change starts with the largest level's next output block: the first frame that no level has begun to compute.
+void ChannelConvolver::latch_length(float length_percent) {
+  const std::size_t kept_count = taps_.get_kept_count(length_percent);
+  if (frame_ == 0) {
+    length_change_ = {kept_count, kept_count, {}};
+  } else if (kept_count != length_change_.kept_count && frame_ >= length_change_.fade.end_frame) {
+    const std::size_t start_frame = frame_ + largest_layout_.delay;
+    length_change_ = {length_change_.kept_count, kept_count, {start_frame, start_frame + crossfade_frame_count_}};
+  }
+}
+
+void ChannelConvolver::render_levels(const Chunk& chunk) {
+  const TailLevel* larger_level = nullptr;
+  for (TailLevel& level : tail_levels_) {
+    level.render(chunk, input_, larger_level, length_change_);
+    larger_level = &level;
+  }
+  render_head(0, chunk, larger_level ? larger_level->get_input_end(chunk.first_frame) : 0);
+}
+
+void ChannelConvolver::render_head(std::size_t level_index, const Chunk& chunk, std::size_t first_input_frame) {
+  if (level_index == head_levels_.size()) return direct_level_.render(chunk, length_change_);
+
+  HeadLevel& level = head_levels_[level_index];
+  const std::size_t block_size = level.get_block_size();
+  for (std::size_t offset = 0; offset < chunk.frame_count;) {
+    const std::size_t frame = chunk.first_frame + offset;
+    const std::size_t count = std::min(chunk.frame_count - offset, count_frames_to_block_end(frame, block_size));
+    const Chunk slice = chunk.get_slice(offset, count);
+    level.render(slice, first_input_frame, length_change_);
+    if (count < block_size) render_head(level_index + 1, slice, frame - get_block_offset(frame, block_size));
+    offset += count;
+  }
+}
+
+}  // namespace afterroom

@@ -1,0 +1,4 @@
+// The entry point that every test executable shares.
+
+#define DOCTEST_CONFIG_IMPLEMENT_WITH_MAIN
+#include <doctest/doctest.h>
