@@ -1,0 +1,24 @@
+// The time-frequency grid on which a captured decay is measured and repaired. A segment is one window of the
+// short-time Fourier transform; segment n is centred on frame n * SEGMENT_HOP.
+
+import { ROOM_SAMPLE_RATE } from './sample-rate.js'
+
+export const SEGMENT_SIZE = 1024
+export const SEGMENT_HOP = SEGMENT_SIZE / 2
+export const BIN_WIDTH_HZ = ROOM_SAMPLE_RATE / SEGMENT_SIZE
+
+// Third-octaves up to 20 kHz, but at least three bins wide.
+const EDGE_BINS = [1, 4, 8, 12, 16, 21, 27, 34, 43, 54, 68, 86, 108, 136, 171, 215, 271, 341, 427]
+
+export const BANDS = EDGE_BINS.slice(1).map((end_bin, index) => {
+  const first_bin = EDGE_BINS[index]
+  const low_hz = (first_bin - 0.5) * BIN_WIDTH_HZ
+  const high_hz = (end_bin - 0.5) * BIN_WIDTH_HZ
+  return { first_bin, end_bin, bin_count: end_bin - first_bin, high_hz, centre_hz: (low_hz + high_hz) / 2 }
+})
+
+export const count_segments = (duration_sec) => Math.round(duration_sec * ROOM_SAMPLE_RATE / SEGMENT_HOP)
+
+// Of `values`, which holds one element per band, those whose band is centred between the two frequencies.
+export const select_bands = ({ values, low_hz, high_hz }) =>
+  values.filter((_, index) => BANDS[index].centre_hz >= low_hz && BANDS[index].centre_hz < high_hz)
