@@ -14,6 +14,20 @@ const SESSION_ACTIVATION_MS = 60
 // Simulating a room blocks the thread for a few hundred milliseconds, so the screen responds to Start first.
 const SIMULATION_DELAY_MS = 150
 
+const SIMULATORS = {
+  background: simulate_background_noise,
+  tone: (parameters) => simulate_tone_recording({ ...parameters, room: create_room(parameters) }),
+  clap: (parameters) => simulate_clap_recording({ ...parameters, room: create_room(parameters) })
+}
+// Tests repeat the same few recordings many times.
+const simulation_cache = new Map()
+
+const simulate_channels = (parameters) => {
+  const key = JSON.stringify(parameters)
+  if (!simulation_cache.has(key)) simulation_cache.set(key, SIMULATORS[parameters.sound](parameters).channels)
+  return simulation_cache.get(key)
+}
+
 // `format` is { device, sample_rate, inputs }, as dev/simulation/recordings.js takes them. `measurement_output`
 // replaces the route's output while the microphone is open.
 export const create_simulated_audio = ({ route, format = {}, measurement_output, create_audio_context }) => {
@@ -35,7 +49,7 @@ export const create_simulated_audio = ({ route, format = {}, measurement_output,
     if (is_microphone_open) throw new Error('open_microphone() was called before the previous close().')
     is_microphone_open = true
     await new Promise((resolve) => setTimeout(resolve, SESSION_ACTIVATION_MS))
-    const { channels: background } = simulate_background_noise({ ...format, seed: 1, duration_sec: 1 })
+    const background = simulate_channels({ sound: 'background', seed: 1, duration_sec: 2, ...format })
     const deliver_buffer = (buffer) => { if (is_recorder_responding) on_audio(buffer) }
     recorder = start_simulated_recorder({ sample_rate, background, on_audio: deliver_buffer })
     route_changes.emit()
@@ -61,8 +75,7 @@ export const create_simulated_audio = ({ route, format = {}, measurement_output,
     return { context, close }
   }
 
-  const prepare_tone = (parameters) => {
-    const { channels } = simulate_tone_recording(parameters)
+  const prepare_tone = (channels) => {
     const noise_frame_count = NOISE_REFERENCE_SEC * sample_rate
     recorder.set_background(channels.map((samples) => samples.subarray(0, noise_frame_count)))
     sweep_response = channels.map((samples) => samples.subarray(noise_frame_count))
@@ -72,9 +85,9 @@ export const create_simulated_audio = ({ route, format = {}, measurement_output,
   const simulate_capture = ({ method, seed, rt60_sec, recording }) => {
     const start_frame = recorder.get_current_frame()
     simulation_timer = setTimeout(() => {
-      const parameters = { ...format, ...recording, seed, room: create_room({ seed, rt60_sec }) }
-      if (method === 'tone') prepare_tone(parameters)
-      else recorder.insert_sound({ channels: simulate_clap_recording(parameters).channels, start_frame })
+      const channels = simulate_channels({ sound: method, seed, rt60_sec, ...format, ...recording })
+      if (method === 'tone') prepare_tone(channels)
+      else recorder.insert_sound({ channels, start_frame })
     }, SIMULATION_DELAY_MS)
   }
 

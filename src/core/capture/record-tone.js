@@ -1,6 +1,7 @@
 // The tone sequence: countdown, sweep and tail, timed by recorded frames. It writes exactly NOISE_REFERENCE_SEC from
 // before the moment the sweep is started, then SWEEP_SEC and TONE_TAIL_SEC from that moment on.
 
+import { slice_channels } from './pipeline/input-level.js'
 import { COUNTDOWN_SEC, NOISE_REFERENCE_SEC, SWEEP_SEC, TONE_TAIL_SEC } from './timings.js'
 
 // Half a buffer. A buffer that is no later than this cannot have another waiting behind it.
@@ -8,8 +9,6 @@ const MAX_DELIVERY_DELAY_MS = 20
 // A backlog drains within milliseconds. A lag that lasts this long comes from dropped buffers or a change of the
 // system clock, and waiting will not reduce it.
 const BACKLOG_TIMEOUT_MS = 1000
-
-const slice_channels = (channels, start, end) => channels.map((samples) => samples.subarray(start, end))
 
 // Resolves to the countdown's buffers, at a moment when no further buffer is waiting to be delivered. Buffers that
 // queued up behind a busy JavaScript thread predate the sweep, and would otherwise be counted as part of it.
@@ -40,8 +39,9 @@ const record_countdown = async ({ read, sample_rate }) => {
 const keep_last_frames = ({ buffers, frame_count }) => {
   const kept_buffers = []
   for (let index = buffers.length - 1, missing_count = frame_count; missing_count > 0; index--) {
-    kept_buffers.unshift(slice_channels(buffers[index], -missing_count))
-    missing_count -= kept_buffers[0][0].length
+    const channels = buffers[index]
+    kept_buffers.unshift(slice_channels(channels, channels[0].length - missing_count))
+    missing_count -= channels[0].length
   }
   return kept_buffers
 }
