@@ -1,6 +1,6 @@
 // Splits a pass over a long signal into task steps.
 
-// The costliest pass, eight filter sections, takes about 5 ms on Hermes for a chunk of this size.
+// A costly pass, such as eight filter sections, takes about 5 ms on Hermes for a chunk of this size.
 export const CHUNK_FRAME_COUNT = 16384
 
 // Calls process_chunk(chunk, offset) on consecutive views of `samples`, and yields after each.

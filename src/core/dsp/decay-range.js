@@ -14,7 +14,9 @@ const DIRECT_SOUND_SEC = 0.005
 
 const NOISE_FLOOR_FRACTION = 0.1
 const NOISE_MARGIN_DB = 3
-const SMOOTHING_SEC = 0.05
+const MIN_SMOOTHING_SEC = 0.05
+// Noise smoothed over this product of bandwidth and time has a standard deviation of 1 dB, a third of the margin.
+const MIN_BANDWIDTH_TIME_PRODUCT = 20
 // Longer than the gaps between early reflections and than a fluctuation of the decay.
 const NOISE_HOLD_SEC = 0.15
 // Above the fluctuation of steady noise in the narrowest octave.
@@ -48,10 +50,11 @@ const find_loudest_window = ({ remaining, window_length, first_start }) => {
 }
 
 // Where the decay meets the noise floor, given the backward integral from the onset on. It is 0 if nothing decays.
-export const find_decay_end = ({ remaining, block_sec }) => {
+export const find_decay_end = ({ remaining, block_sec, bandwidth_hz = Infinity }) => {
   const block_count = remaining.length - 1
   const floor_length = Math.ceil(NOISE_FLOOR_FRACTION * block_count)
-  const window_length = Math.min(floor_length, Math.round(SMOOTHING_SEC / block_sec))
+  const smoothing_sec = Math.max(MIN_SMOOTHING_SEC, MIN_BANDWIDTH_TIME_PRODUCT / bandwidth_hz)
+  const window_length = Math.min(floor_length, Math.round(smoothing_sec / block_sec))
   const window_noise = remaining[block_count - floor_length] / floor_length * window_length
 
   // The search starts at the loudest reverberation, so that the silence of a pre-delay is not taken for the end.

@@ -1,24 +1,15 @@
-// Energy envelopes: the energy of a filtered signal in consecutive blocks of about a millisecond. All decay analysis
-// works on these, so each sample is visited once per band.
+// Energy envelopes: the energy of a filtered signal in short consecutive blocks. All decay analysis works on these, so
+// each sample is visited once per band.
 
-import { CHUNK_FRAME_COUNT } from './chunks.js'
-import { create_filter } from './filter.js'
-import { get_energy } from './levels.js'
+import { get_next_power_of_two } from './fft.js'
 
-export function * measure_envelope ({ samples, sections, block_frame_count }) {
-  const envelope = new Float64Array(Math.ceil(samples.length / block_frame_count))
-  const filter = create_filter(sections)
-  const blocks_per_step = Math.floor(CHUNK_FRAME_COUNT / block_frame_count)
+// Blocks last about a millisecond. A short signal gets shorter ones, since its whole decay may take a few milliseconds.
+const BLOCK_SEC = 0.001
+const SHORT_SIGNAL_BLOCK_COUNT = 4096
 
-  for (let first_block = 0; first_block < envelope.length; first_block += blocks_per_step) {
-    const chunk = filter(samples.slice(first_block * block_frame_count, (first_block + blocks_per_step) * block_frame_count))
-    for (let start = 0, block = first_block; start < chunk.length; start += block_frame_count) {
-      envelope[block++] = get_energy(chunk, start, Math.min(chunk.length, start + block_frame_count))
-    }
-    yield
-  }
-  return envelope
-}
+// A power of two, so that no block spans two chunks.
+export const get_block_frame_count = ({ frame_count, sample_rate }) =>
+  get_next_power_of_two(Math.min(BLOCK_SEC * sample_rate, frame_count / SHORT_SIGNAL_BLOCK_COUNT))
 
 export const add_envelopes = (envelopes) => {
   const sum = envelopes[0].slice()

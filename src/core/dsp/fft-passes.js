@@ -13,18 +13,18 @@ export const run_radix_8_pass = (source, target, stride, twiddles) => {
   for (let start = 0; start < spacing; start += stride) {
     const w1r = twiddle_real[start]
     const w1i = twiddle_imag[start]
-    const w2r = twiddle_real[2 * start]
-    const w2i = twiddle_imag[2 * start]
-    const w3r = twiddle_real[3 * start]
-    const w3i = twiddle_imag[3 * start]
-    const w4r = twiddle_real[4 * start]
-    const w4i = twiddle_imag[4 * start]
-    const w5r = twiddle_real[5 * start]
-    const w5i = twiddle_imag[5 * start]
-    const w6r = twiddle_real[6 * start]
-    const w6i = twiddle_imag[6 * start]
-    const w7r = twiddle_real[7 * start]
-    const w7i = twiddle_imag[7 * start]
+    const w2r = w1r * w1r - w1i * w1i
+    const w2i = w1r * w1i + w1i * w1r
+    const w3r = w2r * w1r - w2i * w1i
+    const w3i = w2r * w1i + w2i * w1r
+    const w4r = w3r * w1r - w3i * w1i
+    const w4i = w3r * w1i + w3i * w1r
+    const w5r = w4r * w1r - w4i * w1i
+    const w5i = w4r * w1i + w4i * w1r
+    const w6r = w5r * w1r - w5i * w1i
+    const w6i = w5r * w1i + w5i * w1r
+    const w7r = w6r * w1r - w6i * w1i
+    const w7i = w6r * w1i + w6i * w1r
     const end = start + stride
     const target_offset = 7 * start
 

@@ -4,11 +4,13 @@
 
 import { run_radix_2_pass, run_radix_4_pass, run_radix_8_pass } from './fft-passes.js'
 
+// The first eighth of the unit circle. A pass derives the other twiddle factors as powers of these.
 const create_twiddles = (size) => {
-  const real = new Float64Array(size)
-  const imag = new Float64Array(size)
+  const count = Math.floor(size / 8)
+  const real = new Float64Array(count)
+  const imag = new Float64Array(count)
   const angle_step = -2 * Math.PI / size
-  for (let index = 0; index < size; index++) {
+  for (let index = 0; index < count; index++) {
     real[index] = Math.cos(angle_step * index)
     imag[index] = Math.sin(angle_step * index)
   }

@@ -2,7 +2,7 @@
 
 const IDENTITY_SECTION = { b0: 1, b1: 0, b2: 0, a1: 0, a2: 0 }
 
-// Added to the input so that the state never decays into denormal numbers, which are many times slower on some
+// Added to a filter's state so that it never decays into denormal numbers, which are many times slower on some
 // processors. It is far below the smallest Float32, so silence still comes out as 0.
 export const DENORMAL_OFFSET = 1e-100
 
@@ -15,13 +15,13 @@ const run_section_pair = (samples, { first, second, state }) => {
   let [state1, state2, next_state1, next_state2] = state
 
   for (let index = 0; index < length; index++) {
-    const input = samples[index] + offset
+    const input = samples[index]
     const middle = b0 * input + state1
     state1 = b1 * input - a1 * middle + state2
-    state2 = b2 * input - a2 * middle
+    state2 = b2 * input - a2 * middle + offset
     const output = next_b0 * middle + next_state1
     next_state1 = next_b1 * middle - next_a1 * output + next_state2
-    next_state2 = next_b2 * middle - next_a2 * output
+    next_state2 = next_b2 * middle - next_a2 * output + offset
     samples[index] = output
   }
   state.set([state1, state2, next_state1, next_state2])

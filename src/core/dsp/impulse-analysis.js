@@ -1,22 +1,17 @@
 // Everything that is stored about an impulse response, for captures, imports and starter rooms alike. The audio itself
 // is not changed.
 
+import { measure_audible_envelope } from './audible-envelope.js'
 import { for_each_chunk, map_channels } from './chunks.js'
 import { create_decay_curve } from './decay-curve.js'
 import { find_dominant_direct_sound_end } from './decay-range.js'
-import { add_envelopes, measure_envelope } from './envelope.js'
-import { design_high_pass, design_low_pass } from './filter-design.js'
+import { add_envelopes, get_block_frame_count } from './envelope.js'
 import { halve_sample_rate } from './half-band.js'
 import { measure_octave_rt60, OCTAVE_CENTRES_HZ } from './octaves.js'
 import { estimate_rt60 } from './rt60.js'
 import { ROOM_SAMPLE_RATE } from './sample-rate.js'
 import { measure_wet_gain } from './wet-gain.js'
 
-// Outside this band, DC drift and ultrasonic tones outlast the room without being heard.
-const AUDIBLE_BAND_SECTIONS = [
-  ...design_high_pass({ cutoff_hz: 40, order: 8 }),
-  ...design_low_pass({ cutoff_hz: 16000, order: 8 })
-]
 const ALL_OCTAVES = OCTAVE_CENTRES_HZ.map(() => true)
 
 const get_length_without_silence = (samples) => {
@@ -36,35 +31,38 @@ function * strip_trailing_silence (channels) {
   return channels.map((samples) => samples.subarray(0, frame_count))
 }
 
-const BLOCK_FRAME_COUNT = 48
-const BLOCK_SEC = BLOCK_FRAME_COUNT / ROOM_SAMPLE_RATE
-
 // The two passes whose results several measurements share.
 function * preprocess_channels (channels) {
+  const block_frame_count = get_block_frame_count({ frame_count: channels[0].length, sample_rate: ROOM_SAMPLE_RATE })
+  const block_sec = block_frame_count / ROOM_SAMPLE_RATE
   const envelopes = yield * map_channels(channels, (samples) =>
-    measure_envelope({ samples, sections: AUDIBLE_BAND_SECTIONS, block_frame_count: BLOCK_FRAME_COUNT }))
+    measure_audible_envelope({ samples, block_frame_count }))
+  const envelope = add_envelopes(envelopes)
   const half_rate_channels = yield * map_channels(channels, halve_sample_rate)
-  return { channels, half_rate_channels, envelopes, envelope: add_envelopes(envelopes) }
+  return { channels, half_rate_channels, envelopes, envelope, block_frame_count, block_sec }
+}
+
+// The cut is made in the samples, because the octave filters would otherwise ring louder than the room.
+function * exclude_dominant_direct_sound (impulse) {
+  const start = find_dominant_direct_sound_end(impulse) * impulse.block_frame_count
+  yield
+  return start === 0 ? impulse : yield * preprocess_channels(impulse.channels.map((samples) => samples.subarray(start)))
 }
 
 export function * analyse_impulse ({ channels, measured_octaves = ALL_OCTAVES }) {
-  const whole = yield * preprocess_channels(yield * strip_trailing_silence(channels))
+  const impulse = yield * preprocess_channels(yield * strip_trailing_silence(channels))
+  const reverb = yield * exclude_dominant_direct_sound(impulse)
 
-  // A dominant direct sound is cut off before filtering, because the filters would ring louder than the room.
-  const reverb_start = find_dominant_direct_sound_end({ envelope: whole.envelope, block_sec: BLOCK_SEC })
-  const reverb = reverb_start === 0
-    ? whole
-    : yield * preprocess_channels(whole.channels.map((samples) => samples.subarray(reverb_start * BLOCK_FRAME_COUNT)))
-
-  const rt60_sec = estimate_rt60({ envelope: reverb.envelope, block_sec: BLOCK_SEC })
+  const rt60_sec = estimate_rt60(reverb)
   yield
+  // Where the whole does not decay, an octave could only report its own filter's ringing.
   const octave_rt60_sec = rt60_sec === 0
     ? measured_octaves.map((is_measured) => is_measured ? 0 : null)
     : yield * measure_octave_rt60({ ...reverb, measured_octaves })
 
-  const wet_gain = yield * measure_wet_gain({ channels: whole.half_rate_channels, sample_rate: ROOM_SAMPLE_RATE / 2 })
-  const length_in_blocks = channels[0].length / BLOCK_FRAME_COUNT
-  const decay_curves = whole.envelopes.map((envelope) => create_decay_curve({ envelope, length_in_blocks }))
+  const wet_gain = yield * measure_wet_gain({ channels: impulse.half_rate_channels, sample_rate: ROOM_SAMPLE_RATE / 2 })
+  const length_in_blocks = channels[0].length / impulse.block_frame_count
+  const decay_curves = impulse.envelopes.map((envelope) => create_decay_curve({ envelope, length_in_blocks }))
 
   return { rt60_sec, octave_rt60_sec, decay_curves, wet_gain }
 }

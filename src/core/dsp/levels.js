@@ -4,6 +4,9 @@
 import { for_each_chunk } from './chunks.js'
 import { db_to_amplitude } from './decibels.js'
 
+// One 24-bit step. A stored room that is imported again keeps its exact samples, and so its hash.
+const PEAK_TOLERANCE = 2 ** -23
+
 export const get_peak = (samples) => {
   const { length } = samples
   let maximum = 0
@@ -42,8 +45,9 @@ export function * measure_peak ({ channels }) {
 // Scales all channels in place by one gain, which keeps their balance. Silence is left as it is.
 export function * normalise_peak ({ channels, peak_dbfs }) {
   const peak = yield * measure_peak({ channels })
-  if (peak === 0) return
+  const target_peak = db_to_amplitude(peak_dbfs)
+  if (peak === 0 || Math.abs(peak - target_peak) <= PEAK_TOLERANCE) return
 
-  const gain = db_to_amplitude(peak_dbfs) / peak
+  const gain = target_peak / peak
   for (const samples of channels) yield * for_each_chunk(samples, (chunk) => apply_gain(chunk, gain))
 }

@@ -18,6 +18,7 @@ export function * measure_octave_rt60 ({ channels, half_rate_channels, measured_
     if (measured_octaves[index]) {
       const low_hz = OCTAVE_CENTRES_HZ[index] * Math.SQRT1_2
       results[index] = yield * measure_band_rt60({ channels: band_channels, low_hz, high_hz: 2 * low_hz, sample_rate })
+      yield
     }
     if (sample_rate === ROOM_SAMPLE_RATE) band_channels = half_rate_channels
     else if (index > 0) band_channels = yield * map_channels(band_channels, halve_sample_rate)

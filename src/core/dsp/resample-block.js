@@ -52,8 +52,8 @@ export const create_block_converter = ({ input_rate }) => {
   const get_first_output_frame = (block_index) => Math.ceil(block_index * hop * ROOM_SAMPLE_RATE / input_rate)
 
   const read_output = ({ source, block_index, output }) => {
-    const start_sec = get_first_output_frame(block_index) / ROOM_SAMPLE_RATE - (block_index * hop - margin) / input_rate
-    const start_position = start_sec * filtered_rate
+    const block_start_sec = (block_index * hop - margin) / input_rate
+    const start_position = (get_first_output_frame(block_index) / ROOM_SAMPLE_RATE - block_start_sec) * filtered_rate
     if (needs_interpolation) interpolate({ source, start_position, output })
     else output.set(source.subarray(Math.round(start_position)).subarray(0, output.length))
   }

@@ -1,4 +1,4 @@
-// The two filters of the resampler: a linear-phase low-pass, applied by FFT, and a six-tap interpolation kernel whose
+// The two filters of the resampler: a linear-phase low-pass, applied by FFT, and an 8-tap interpolation kernel whose
 // treble loss the low-pass undoes in advance, as in a non-uniform FFT.
 
 // The low-pass is flat up to this fraction of the lower Nyquist frequency, and 100 dB down at that frequency itself.
@@ -7,12 +7,13 @@ const LOW_PASS_SHAPE = 10.5
 // Half the low-pass's length, in frames at the lower of the two rates.
 export const LOW_PASS_RADIUS = 68
 
-// Rejects images by 90 dB if the signal is sampled at MIN_OVERSAMPLING times its Nyquist rate or more.
-export const KERNEL_RADIUS = 3
+// Rejects images by 110 dB if the signal is sampled at MIN_OVERSAMPLING times its Nyquist rate or more.
+export const KERNEL_RADIUS = 4
 export const MIN_OVERSAMPLING = 1.8
-const KERNEL_SHAPE = 13.6
+const KERNEL_SHAPE = 17.8
+const TAP_COUNT = 2 * KERNEL_RADIUS
 
-// The "exponential of semicircle" window, for a position from -1 to 1: as selective as Kaiser's, with no Bessel function.
+// The "exponential of semicircle" window, for a position from -1 to 1: like Kaiser's, without a Bessel function.
 const get_window = (position, shape) => Math.exp(shape * (Math.sqrt(1 - position * position) - 1))
 
 const get_kernel = (distance) => get_window(distance / KERNEL_RADIUS, KERNEL_SHAPE)
@@ -49,13 +50,17 @@ export const create_interpolator = ({ source_rate, output_rate }) => {
   const divisor = get_greatest_common_divisor(source_rate, output_rate)
   const phase_count = output_rate / divisor
   const source_period = source_rate / divisor
-  const weights_by_phase = new Map()
+  const weights = new Float32Array(phase_count * TAP_COUNT)
 
-  const get_weights = (phase) => {
-    if (!weights_by_phase.has(phase)) {
-      weights_by_phase.set(phase, [-2, -1, 0, 1, 2, 3].map((tap) => get_kernel(tap - phase / phase_count)))
+  // Weights are computed on first use: a rate such as 95999 Hz has 48000 phases, too many for one task step.
+  const get_weight_offset = (phase) => {
+    const offset = phase * TAP_COUNT
+    if (weights[offset] === 0) {
+      for (let tap = 0; tap < TAP_COUNT; tap++) {
+        weights[offset + tap] = get_kernel(tap + 1 - KERNEL_RADIUS - phase / phase_count)
+      }
     }
-    return weights_by_phase.get(phase)
+    return offset
   }
 
   return ({ source, start_position, output }) => {
@@ -66,11 +71,22 @@ export const create_interpolator = ({ source_rate, output_rate }) => {
     for (let first_index = 0; first_index < phase_count && first_index < length; first_index++) {
       const position_in_phases = start_in_phases + first_index * source_period
       const phase = position_in_phases % phase_count
-      const { 0: weight0, 1: weight1, 2: weight2, 3: weight3, 4: weight4, 5: weight5 } = get_weights(phase)
-      let centre = (position_in_phases - phase) / phase_count
-      for (let index = first_index; index < length; index += phase_count, centre += source_period) {
-        output[index] = weight0 * source[centre - 2] + weight1 * source[centre - 1] + weight2 * source[centre] +
-          weight3 * source[centre + 1] + weight4 * source[centre + 2] + weight5 * source[centre + 3]
+      const offset = get_weight_offset(phase)
+      const weight0 = weights[offset]
+      const weight1 = weights[offset + 1]
+      const weight2 = weights[offset + 2]
+      const weight3 = weights[offset + 3]
+      const weight4 = weights[offset + 4]
+      const weight5 = weights[offset + 5]
+      const weight6 = weights[offset + 6]
+      const weight7 = weights[offset + 7]
+      let start = (position_in_phases - phase) / phase_count + 1 - KERNEL_RADIUS
+      for (let index = first_index; index < length; index += phase_count, start += source_period) {
+        output[index] =
+          weight0 * source[start] + weight1 * source[start + 1] +
+          weight2 * source[start + 2] + weight3 * source[start + 3] +
+          weight4 * source[start + 4] + weight5 * source[start + 5] +
+          weight6 * source[start + 6] + weight7 * source[start + 7]
       }
     }
   }

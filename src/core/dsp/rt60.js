@@ -1,10 +1,11 @@
 // Reverberation time as T20 x 3 (ISO 3382): a least-squares line through Schroeder's backward integral between -5 and
 // -25 dB, extrapolated to 60 dB. The result is always finite, and 0 where nothing decays.
 
+import { measure_band_pass_envelope } from './band-pass-envelope.js'
 import { map_channels } from './chunks.js'
 import { find_decay_end, find_onset } from './decay-range.js'
 import { db_to_power, power_to_db } from './decibels.js'
-import { add_envelopes, integrate_backward, measure_envelope } from './envelope.js'
+import { add_envelopes, get_block_frame_count, integrate_backward } from './envelope.js'
 import { design_band_pass } from './filter-design.js'
 import { ROOM_SAMPLE_RATE } from './sample-rate.js'
 
@@ -24,9 +25,9 @@ const fit_drop_per_block = (energies, excluded_energy) => {
   return covariance / (count * (count * count - 1) / 12)
 }
 
-export const estimate_rt60 = ({ envelope, block_sec }) => {
+export const estimate_rt60 = ({ envelope, block_sec, bandwidth_hz }) => {
   const remaining = integrate_backward(envelope.subarray(find_onset(envelope)))
-  const noise_energy = remaining[find_decay_end({ remaining, block_sec })]
+  const noise_energy = remaining[find_decay_end({ remaining, block_sec, bandwidth_hz })]
 
   const find_level = (level_db) => {
     const threshold = noise_energy + (remaining[0] - noise_energy) * db_to_power(level_db)
@@ -42,7 +43,9 @@ export const estimate_rt60 = ({ envelope, block_sec }) => {
 // RT60 of the summed channel energy in one band.
 export function * measure_band_rt60 ({ channels, low_hz, high_hz, sample_rate = ROOM_SAMPLE_RATE }) {
   const sections = design_band_pass({ low_hz, high_hz, sample_rate })
-  const block_frame_count = Math.ceil(sample_rate / 1000)
-  const envelopes = yield * map_channels(channels, (samples) => measure_envelope({ samples, sections, block_frame_count }))
-  return estimate_rt60({ envelope: add_envelopes(envelopes), block_sec: block_frame_count / sample_rate })
+  const bandwidth_hz = high_hz - low_hz
+  const block_frame_count = get_block_frame_count({ frame_count: channels[0].length, sample_rate })
+  const envelopes = yield * map_channels(channels, (samples) =>
+    measure_band_pass_envelope({ samples, sections, block_frame_count }))
+  return estimate_rt60({ envelope: add_envelopes(envelopes), block_sec: block_frame_count / sample_rate, bandwidth_hz })
 }

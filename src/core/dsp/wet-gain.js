@@ -9,8 +9,8 @@ const LOW_HZ = 100
 const HIGH_HZ = 8000
 
 // Blocks overlap by sine tapers whose squares add up to 1, so every frame contributes exactly its energy.
-const BLOCK_SIZE = 4096
-const OVERLAP = 512
+const BLOCK_SIZE = 8192
+const OVERLAP = 1024
 
 // A file with next to nothing in the band must not have the rest of its spectrum amplified without limit.
 const MAX_WET_GAIN = 4
@@ -49,10 +49,10 @@ export function * measure_wet_gain ({ channels, sample_rate }) {
   // With one channel as each part, the mean energy of a bin and its mirror image is the channels' summed energy.
   const parts = [new Float32Array(BLOCK_SIZE), new Float32Array(BLOCK_SIZE)]
   let energy = 0
+  yield
 
   // The first taper lies before frame 0, so that the loudest part of the room is transformed in one piece.
   for (let start = -OVERLAP; start < channels[0].length; start += BLOCK_SIZE - OVERLAP) {
-    yield
     for (const part of parts) part.fill(0)
     channels.forEach((samples, index) => {
       parts[index].set(samples.subarray(Math.max(0, start), start + BLOCK_SIZE), Math.max(0, -start))
@@ -60,6 +60,7 @@ export function * measure_wet_gain ({ channels, sample_rate }) {
     })
     fft.forward(...parts)
     for (const part of parts) energy += get_weighted_energy(part, weights)
+    yield
   }
 
   // Lowering the sample rate lowered the spectrum by the same ratio.
