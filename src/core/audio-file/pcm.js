@@ -2,7 +2,6 @@
 // channel: `bytes` starts at its first sample, and `stride` is the byte count of a frame.
 
 export const INT24_BYTE_COUNT = 3
-const INT24_FULL_SCALE = 2 ** 23
 
 // Some tools scale floats to the 32-bit integer range. Far larger values are corrupt, and would overflow in filters.
 const MAX_FLOAT_MAGNITUDE = 2 ** 40
@@ -50,17 +49,17 @@ const decode_float32 = ({ bytes, stride, is_little_endian, samples }) => {
 
 const INTEGER_DECODERS = { 16: decode_int16, 24: decode_int24, 32: decode_int32 }
 
-// Rounds to the nearest step and clips to full scale. Adding full scale makes the value non-negative, so that
-// truncation rounds it without a Math.round call; flipping the top bit then restores two's complement.
+// Clips to full scale and rounds to the nearest step. Adding 2^24 leaves the low 24 bits as they are and makes the
+// value positive, so that truncation rounds it without a slow Math.round call. NaN becomes 0.
 const encode_int24 = ({ bytes, stride, samples }) => {
   const middle_bytes = bytes.subarray(1)
   const high_bytes = bytes.subarray(2)
   const frame_count = samples.length
   for (let frame = 0, offset = 0; frame < frame_count; frame++, offset += stride) {
-    let value = (samples[frame] + 1) * INT24_FULL_SCALE + 0.5
-    if (value < 0) value = 0
-    if (value > 0xffffff) value = 0xffffff
-    value ^= 0x800000
+    let value = samples[frame] * 0x800000
+    if (value < -0x800000) value = -0x800000
+    if (value > 0x7fffff) value = 0x7fffff
+    value = (value + 0x1000000 + 0.5) | 0
     bytes[offset] = value
     middle_bytes[offset] = value >> 8
     high_bytes[offset] = value >> 16

@@ -19,10 +19,11 @@ const read_long_audio_size = async ({ read_view }) => {
   return view.getUint32(16, true) + view.getUint32(20, true) * 2 ** 32
 }
 
-// The first field of the extensible format's subformat GUID is an ordinary format tag.
+// The first 32 bits of the extensible format's subformat GUID hold an ordinary 16-bit format tag. In a big-endian
+// file, writers disagree on which half holds it.
 const read_subformat_tag = async ({ read_view, format_chunk, is_little_endian }) => {
   const view = await read_chunk_start({ read_view, chunk: format_chunk, byte_count: EXTENSIBLE_FORMAT_BYTE_COUNT })
-  return view.getUint32(24, is_little_endian)
+  return view.getUint16(24, is_little_endian) || view.getUint16(26, is_little_endian)
 }
 
 export const read_wav_header = async ({ read_view, file_byte_count, is_little_endian }) => {

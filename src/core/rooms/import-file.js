@@ -11,6 +11,7 @@ import { create_resampler } from '#core/dsp/resample.js'
 import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
 
 import { create_draft } from './draft.js'
+import { create_import_progress } from './import-progress.js'
 import { WARNINGS } from './warnings.js'
 
 const MIN_SAMPLE_RATE = 44100
@@ -21,10 +22,6 @@ const TRUNCATION_FADE_FRAME_COUNT = 0.05 * ROOM_SAMPLE_RATE
 const MIN_FRAME_COUNT = 64
 // Editors dither even silence. Normalising that would turn it into a burst of full-scale noise.
 const MAX_DITHER_STEP_COUNT = 4
-
-// The share of the time that passes before the analysis, measured on Hermes, which keeps the progress even.
-const READ_SHARE = 0.15
-const READ_AND_RESAMPLE_SHARE = 0.6
 
 // An extension starts with a letter, so "Hall 2.5s" has none.
 const remove_extension = (file_name) => file_name.replace(/\.[a-z][a-z0-9]{1,3}$/i, '')
@@ -75,18 +72,15 @@ export const import_file = async ({ files, path, file_name, run_task, signal, on
 
   const frame_count = Math.min(header.frame_count, MAX_DURATION_SEC * header.sample_rate)
   const is_truncated = frame_count < header.frame_count
-  const read_share = header.sample_rate === ROOM_SAMPLE_RATE ? READ_SHARE : READ_AND_RESAMPLE_SHARE
+  const progress = create_import_progress({ sample_rate: header.sample_rate, on_progress })
 
   const { channels, is_silent } = await read_resampled({
-    files, path, header, frame_count, run_task, signal, on_progress: (progress) => on_progress?.(read_share * progress)
+    files, path, header, frame_count, run_task, signal, on_progress: progress.report_reading
   })
   if (is_silent) throw create_unsupported_error(is_truncated ? 'Its first 20 s are silent.' : 'It is silent.')
   if (is_truncated) channels.forEach((samples) => apply_fade_out({ samples, frame_count: TRUNCATION_FADE_FRAME_COUNT }))
 
   const warnings = is_truncated ? [WARNINGS.truncated] : []
-  return run_task({
-    steps: create_draft({ channels, source: 'import', warnings, suggested_name: remove_extension(file_name) }),
-    signal,
-    on_progress: (progress) => on_progress?.(read_share + (1 - read_share) * progress)
-  })
+  const steps = create_draft({ channels, source: 'import', warnings, suggested_name: remove_extension(file_name) })
+  return run_task({ steps: progress.track_analysis({ steps, channels }), signal })
 }
