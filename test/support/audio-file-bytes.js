@@ -119,8 +119,11 @@ export const build_aiff_bytes = (format) => build_aiff_container({
   chunks: [build_common_chunk(format), build_sound_chunk(format)]
 })
 
-// An empty ID3v2 tag, then silent 417-byte MPEG-1 Layer III frames (128 kbit/s, 44.1 kHz).
+// An ID3v2.4 tag that holds 257 bytes of padding.
+export const build_id3_tag = () => join_bytes([encode_text('ID3'), [4, 0, 0], [0, 0, 2, 1], new Uint8Array(257)])
+
+// A tag, then silent 417-byte MPEG-1 Layer III frames (128 kbit/s, 44.1 kHz).
 export const build_mp3_bytes = () => {
   const frame = join_bytes([[0xff, 0xfb, 0x90, 0x00], new Uint8Array(413)])
-  return join_bytes([encode_text('ID3'), [4, 0, 0, 0, 0, 0, 0], ...Array(8).fill(frame)])
+  return join_bytes([build_id3_tag(), ...Array(8).fill(frame)])
 }

@@ -8,6 +8,7 @@ import { read_wav_header } from './wav-header.js'
 
 const WAV_CONTAINER_IDS = ['RIFF', 'RIFX', 'RF64', 'BW64']
 const AIFF_FORM_TYPES = ['AIFF', 'AIFC']
+const ID3_HEADER_BYTE_COUNT = 10
 const BIT_DEPTHS = [16, 24, 32]
 // No audio hardware runs outside this range, so a sample_rate beyond it is corrupt.
 const MIN_PLAUSIBLE_SAMPLE_RATE = 4000
@@ -15,8 +16,15 @@ const MAX_PLAUSIBLE_SAMPLE_RATE = 768000
 
 const UNKNOWN_FORMAT_DETAIL = 'Choose a WAV or AIFF file.'
 
+// Some tag editors put an ID3v2 tag in front of the container. Its size is stored in four bytes of seven bits each.
+const find_container_offset = async ({ read_view, file_byte_count }) => {
+  if (file_byte_count < ID3_HEADER_BYTE_COUNT) return 0
+  const view = await read_view({ offset: 0, byte_count: ID3_HEADER_BYTE_COUNT })
+  if (!get_four_character_code({ view, offset: 0 }).startsWith('ID3')) return 0
+  return ID3_HEADER_BYTE_COUNT + [6, 7, 8, 9].reduce((size, offset) => size * 128 + view.getUint8(offset), 0)
+}
+
 const read_declared_header = async ({ read_view, file_byte_count }) => {
-  if (file_byte_count === 0) throw create_unsupported_error('It is empty. Download or export it again.')
   if (file_byte_count < CONTAINER_HEADER_BYTE_COUNT) throw create_unsupported_error(UNKNOWN_FORMAT_DETAIL)
 
   const view = await read_view({ offset: 0, byte_count: CONTAINER_HEADER_BYTE_COUNT })
@@ -44,13 +52,17 @@ const validate_format = ({ sample_rate, channel_count, bit_depth, is_float }) =>
 export const read_audio_header = async ({ files, path }) => {
   const file_info = await files.get_file_info({ path })
   if (!file_info) throw Object.assign(new Error(`No file exists at path "${path}".`), { code: 'ENOENT' })
+  if (file_info.byte_count === 0) throw create_unsupported_error('It is empty. Download or export it again.')
 
   const read_view = create_view_reader({ files, path })
-  const declared_header = await read_declared_header({ read_view, file_byte_count: file_info.byte_count })
-  const { audio_byte_count, ...format } = declared_header
+  const container_offset = await find_container_offset({ read_view, file_byte_count: file_info.byte_count })
+  const { audio_offset, audio_byte_count, ...format } = await read_declared_header({
+    read_view: ({ offset, byte_count }) => read_view({ offset: container_offset + offset, byte_count }),
+    file_byte_count: file_info.byte_count - container_offset
+  })
   validate_format(format)
 
   const frame_count = Math.floor(audio_byte_count / (format.sample_byte_count * format.channel_count))
   if (frame_count === 0) throw create_unsupported_error(NO_AUDIO_DETAIL)
-  return { ...format, frame_count }
+  return { ...format, frame_count, audio_offset: container_offset + audio_offset }
 }

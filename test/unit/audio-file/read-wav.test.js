@@ -1,5 +1,6 @@
 import {
-  build_chunk, build_data_chunk, build_ds64_chunk, build_format_chunk, build_wav_bytes, build_wav_container
+  build_chunk, build_data_chunk, build_ds64_chunk, build_format_chunk, build_id3_tag, build_wav_bytes,
+  build_wav_container, join_bytes
 } from '#test/support/audio-file-bytes.js'
 import { EXACT_CHANNELS as channels, read_bytes } from '#test/support/audio-files.js'
 
@@ -79,6 +80,12 @@ test('the audio is found after a chunk of odd size that lacks its pad byte', asy
   const unpadded_chunk = build_metadata_chunk('LIST', 5).slice(0, -1)
 
   expect(await read_container({ chunks: [format_chunk, unpadded_chunk, data_chunk] })).toEqual(channels)
+})
+
+test('an ID3 tag in front of the container is skipped', async () => {
+  const bytes = join_bytes([build_id3_tag(), build_wav_bytes({ channels })])
+
+  expect((await read_bytes({ bytes })).channels).toEqual(channels)
 })
 
 test('the audio may precede the format', async () => {

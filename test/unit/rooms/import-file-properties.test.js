@@ -4,8 +4,8 @@ import fc from 'fast-check'
 
 import { import_file } from '#core/rooms/import-file.js'
 import {
-  build_aiff_bytes, build_chunk, build_data_chunk, build_ds64_chunk, build_format_chunk, build_wav_bytes,
-  build_wav_container
+  build_aiff_bytes, build_chunk, build_data_chunk, build_ds64_chunk, build_format_chunk, build_id3_tag, build_wav_bytes,
+  build_wav_container, join_bytes
 } from '#test/support/audio-file-bytes.js'
 import {
   create_decay_channels, create_single_file, describe_refusal, EXACT_CHANNELS, read_bytes, run_task
@@ -27,6 +27,7 @@ const valid_file = fc.constantFrom(
       build_data_chunk({ channels, size: 0xffffffff })
     ]
   }),
+  join_bytes([build_id3_tag(), build_wav_bytes({ channels })]),
   build_aiff_bytes({ channels }),
   build_aiff_bytes({ channels, compression_type: 'fl32', bit_depth: 32, is_float: true })
 )
