@@ -1,0 +1,7 @@
+// Gives views the services of src/core/services.js.
+
+import { createContext, useContext } from 'react'
+
+export const ServicesContext = createContext(null)
+
+export const useServices = () => useContext(ServicesContext)
