@@ -1,0 +1,107 @@
+// The virtualised list of rooms that match `query`, with its two empty states.
+
+import ArrowDown from 'lucide-react-native/icons/arrow-down'
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from 'react'
+import { FlatList, StyleSheet } from 'react-native'
+
+import { search_rooms } from '#core/rooms/room-names.js'
+import { is_starter } from '#core/rooms/starter-rooms.js'
+import { CONTENT_COLUMN, MARGIN } from '#styles/metrics.js'
+import { EmptyMessage } from '#views/components/common/empty-message.jsx'
+import { Icon } from '#views/components/common/icon.jsx'
+import { SectionHeader } from '#views/components/common/section-header.jsx'
+import { useIsLargeText, useTextScale } from '#views/hooks/use-theme.js'
+
+import { create_list_items } from './list-items.js'
+import { RoomRow } from './room-row.jsx'
+
+// Rows stay mounted for this many screen heights, centred on the visible one.
+const WINDOW_SIZE = 5
+const INITIAL_ITEM_COUNT = 14
+
+const FIRST_ROOM_MESSAGE = (
+  <EmptyMessage
+    title='Capture your first room'
+    message={'A stairwell, a bathroom, a car park.\nIt takes about ten seconds.'}
+  >
+    <Icon icon={ArrowDown} size={30} color='accent' />
+  </EmptyMessage>
+)
+
+const get_footer = ({ rooms, items, query }) => {
+  if (query === '') return rooms.every(is_starter) ? FIRST_ROOM_MESSAGE : null
+  if (items.length > 0) return null
+  return <EmptyMessage title='No rooms found' message={`No name matches “${query}”.\nTry another word.`} />
+}
+
+const get_item_layout = (items, index) => ({ length: items[index].length, offset: items[index].offset, index })
+
+// Brings the newest room into view whenever the library grows.
+const useScrollToNewRoom = ({ list, items, room_count }) => {
+  const previous_room_count = useRef(room_count)
+  const scroll_to_newest = useEffectEvent(() => {
+    const index = items.findIndex(({ room }) => room && !is_starter(room))
+    if (index !== -1) list.current.scrollToIndex({ index, viewPosition: 0.75, animated: false })
+  })
+
+  useEffect(() => {
+    if (room_count > previous_room_count.current) scroll_to_newest()
+    previous_room_count.current = room_count
+  }, [room_count])
+}
+
+// Returns the callback that closes the open row when another one is swiped.
+const useSingleOpenRow = () => {
+  const open_swipeable = useRef(null)
+  return useCallback((swipeable) => {
+    if (open_swipeable.current !== swipeable) open_swipeable.current?.current?.close()
+    open_swipeable.current = swipeable
+  }, [])
+}
+
+export const RoomList = ({ rooms, missing_audio_ids, query, on_action }) => {
+  const list = useRef(null)
+  const text_scale = useTextScale()
+  const is_large_text = useIsLargeText()
+  const on_swipe_open = useSingleOpenRow()
+  const items = useMemo(() => {
+    const matching_rooms = search_rooms({ rooms, query })
+    return create_list_items({ rooms: matching_rooms, is_filtered: query !== '', text_scale, is_large_text })
+  }, [rooms, query, text_scale, is_large_text])
+  useScrollToNewRoom({ list, items, room_count: rooms.length })
+
+  const render_item = ({ item: { room, title, count, length } }) => {
+    if (!room) return <SectionHeader title={title} count={count} style={[styles.header, { height: length }]} />
+    return (
+      <RoomRow
+        room={room}
+        height={length}
+        is_audio_missing={missing_audio_ids.includes(room.id)}
+        on_action={on_action}
+        on_swipe_open={on_swipe_open}
+      />
+    )
+  }
+
+  return (
+    <FlatList
+      ref={list}
+      data={items}
+      renderItem={render_item}
+      getItemLayout={get_item_layout}
+      initialNumToRender={INITIAL_ITEM_COUNT}
+      windowSize={WINDOW_SIZE}
+      keyboardDismissMode='interactive'
+      keyboardShouldPersistTaps='handled'
+      ListFooterComponent={get_footer({ rooms, items, query })}
+      ListFooterComponentStyle={styles.footer}
+      contentContainerStyle={styles.content}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { ...CONTENT_COLUMN, flexGrow: 1 },
+  header: { paddingHorizontal: MARGIN, paddingTop: 12 },
+  footer: { flexGrow: 1 }
+})
