@@ -1,0 +1,80 @@
+// The Capture page before Start: the method, the live meter and the devices, with whatever stands in the way.
+
+import BluetoothOff from 'lucide-react-native/icons/bluetooth-off'
+import Mic from 'lucide-react-native/icons/mic'
+import Volume2 from 'lucide-react-native/icons/volume-2'
+import { StyleSheet } from 'react-native'
+import { useStore } from 'zustand'
+
+import { Fieldset, FieldsetRow } from '#views/components/common/fieldset.jsx'
+import { Notice } from '#views/components/common/notice.jsx'
+import { SegmentedControl } from '#views/components/common/segmented-control.jsx'
+import { Text } from '#views/components/common/text.jsx'
+import { Display } from '#views/components/display/display.jsx'
+import { RingReadout } from '#views/components/display/ring-readout.jsx'
+import { TickRing } from '#views/components/display/tick-ring.jsx'
+import { UncorrectedNotice } from '#views/components/room/uncorrected-notice.jsx'
+import { useShowError } from '#views/hooks/use-action.js'
+import { useServices } from '#views/hooks/use-services.js'
+import { SOURCES } from '#views/room-labels.js'
+
+import { InputMeter } from './input-meter.jsx'
+import { useSampledLevel } from './use-sampled-level.js'
+
+const METHOD_OPTIONS = ['tone', 'clap'].map((value) => ({ value, ...SOURCES[value] }))
+
+const ADVICE = {
+  tone: 'Turn the volume up, put the phone down away from the walls and keep still.',
+  clap: 'For large rooms, or where a tone won’t do. Stand a step away and clap once.'
+}
+
+// A phone's reverb starts near -20 dBFS, so steady noise above this leaves too little of the decay to measure.
+const NOISY_ROOM_DBFS = -42
+// The lowest level of each interval is the steady noise, whatever happened in between.
+const NOISE_INTERVAL_MS = 600
+
+const ReadyReadout = () => {
+  const noise_dbfs = useSampledLevel({ interval_ms: NOISE_INTERVAL_MS, combine: Math.min })
+  const verdict = noise_dbfs > NOISY_ROOM_DBFS ? 'Room is noisy' : 'Room is quiet'
+  return <RingReadout word='READY' caption={noise_dbfs === null ? 'Listening' : verdict} />
+}
+
+const StatusReadout = ({ permission, route_refusal }) => {
+  if (permission === 'denied') return <RingReadout word='MIC OFF' />
+  if (permission === 'undetermined') return <RingReadout word='MIC OFF' caption='Start turns it on' />
+  if (route_refusal) return <RingReadout icon={BluetoothOff} caption='Wireless output' />
+  return <ReadyReadout />
+}
+
+const Guidance = ({ method, route_refusal, has_external_device }) => {
+  if (route_refusal) return <Notice message={route_refusal} />
+  if (has_external_device) return <UncorrectedNotice />
+  return <Text variant='secondary' color='text_secondary'>{ADVICE[method]}</Text>
+}
+
+export const IdleCapture = () => {
+  const { capture_session } = useServices()
+  const { method, permission, route, route_refusal, has_external_device } = useStore(capture_session.store)
+  const show_error = useShowError()
+  const set_method = (value) => capture_session.set_method(value).catch(show_error)
+  const output_name = method === 'clap' ? 'Not used' : route?.output.name
+
+  return (
+    <>
+      <SegmentedControl label='Capture method' options={METHOD_OPTIONS} value={method} on_change={set_method} />
+      <Display style={styles.display}>
+        <TickRing><StatusReadout permission={permission} route_refusal={route_refusal} /></TickRing>
+        <InputMeter />
+      </Display>
+      <Fieldset title='Devices'>
+        <FieldsetRow icon={Mic} label='Input' value={route?.input?.name ?? 'Off'} />
+        <FieldsetRow icon={Volume2} label='Output' value={output_name ?? 'Off'} />
+      </Fieldset>
+      <Guidance method={method} route_refusal={route_refusal} has_external_device={has_external_device} />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  display: { flexGrow: 1 }
+})
