@@ -1,0 +1,19 @@
+// Continues the native launch screen while the library opens.
+
+import { StyleSheet, View } from 'react-native'
+
+import { AppMark } from '#views/components/common/app-mark.jsx'
+import { Text } from '#views/components/common/text.jsx'
+
+export const LaunchPage = () => (
+  <View accessible role='progressbar' aria-label='Opening Afterroom' style={styles.page}>
+    <View style={styles.half} />
+    <AppMark />
+    <View style={styles.half}><Text variant='wordmark'>Afterroom</Text></View>
+  </View>
+)
+
+const styles = StyleSheet.create({
+  page: { flex: 1, alignItems: 'center', gap: 16 },
+  half: { flex: 1 }
+})
