@@ -18,12 +18,12 @@ export const STORAGE_SCENARIOS = {
     get_storage_error: ({ operation }) => operation === 'set_many' && new Error('The database is read-only.')
   },
   'missing-audio': {
-    label: "A room's WAV is gone",
+    label: 'A room’s WAV is gone',
     room_count: 2,
     damage_room: ({ files, directory, id }) => files.remove({ path: get_wav_path({ directory, id }) })
   },
   'damaged-json': {
-    label: "A room's JSON is damaged",
+    label: 'A room’s JSON is damaged',
     room_count: 2,
     damage_room: ({ files, directory, id }) =>
       files.write_text({ path: get_json_path({ directory, id }), text: '{"formatVersion":1,"id":"0000' })

@@ -1,9 +1,9 @@
 // Kills the app at each file or storage call of a change in turn, launches it again, and compares the library with
 // the only two acceptable outcomes: the change did not happen, or it happened completely.
 
-import { create_library, create_test_draft, launch_library } from '#test/support/memory-room-store.js'
+import { create_device, create_library, create_test_draft, launch_library } from '#test/support/memory-room-store.js'
 
-const DRAFTS = [1, 2, 3].map((seed) => create_test_draft({ seed }))
+const DRAFTS = [1, 2, 3].map((seed) => create_test_draft({ seed, channel_count: 1 }))
 
 // Every call from `call_index` on fails. If the first of them is a write, half of its data reaches the file.
 const run_until_killed = async ({ library, call_index, action }) => {
@@ -41,7 +41,7 @@ const verify_library = async (device) => {
 }
 
 const interrupt_change = async ({ change, call_index }) => {
-  const library = await launch_library()
+  const library = await launch_library({ device: create_device({ assets: {} }) })
   await library.room_store.save_room({ draft: DRAFTS[0], name: 'Cave' })
   const { id } = await library.room_store.save_room({ draft: DRAFTS[1], name: 'Hall' })
   await change.prepare?.(library)

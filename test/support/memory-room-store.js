@@ -16,8 +16,8 @@ import { create_memory_storage } from '#dev/stand-ins/memory-storage.js'
 import { REPOSITORY_ASSETS } from './repository-assets.js'
 import { create_decay } from './signals.js'
 
-export const create_device = () =>
-  ({ files: create_memory_files({ assets: REPOSITORY_ASSETS }), storage: create_memory_storage() })
+export const create_device = ({ assets = REPOSITORY_ASSETS } = {}) =>
+  ({ files: create_memory_files({ assets }), storage: create_memory_storage() })
 
 export const create_test_draft = ({ seed = 1, channel_count = 2, ...options } = {}) => {
   const channels = Array.from({ length: channel_count }, (_, index) =>

@@ -14,7 +14,8 @@ const is_curve = (value) => Array.isArray(value) && value.length === CURVE_POINT
 const allow_null = (is_valid) => (value) => value === null || is_valid(value)
 const is_band_rt60 = allow_null(is_non_negative)
 
-const is_name = (value) => is_string(value) && value.trim() !== '' && limit_name(value) === value
+const is_name = (value) => is_string(value) && value.trim() !== '' && !value.includes('\n') &&
+  limit_name(value) === value
 
 // The fields that a draft already has.
 const METADATA_VALIDATORS = {

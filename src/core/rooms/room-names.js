@@ -10,11 +10,12 @@ const FORBIDDEN_CHARACTER = /^[\ud800-\udfff\u202a-\u202e\u2066-\u2069]$/
 // Zero-width characters are trimmed like spaces, so that no name is invisible. Inside a name, they join emoji.
 const BLANK_EDGES = /^[\s\u200b-\u200f\u2060]+|[\s\u200b-\u200f\u2060]+$/g
 
-const NON_ASCII_CHARACTERS = /[^ -~]/g
+const COMBINING_ACCENTS = /[\u0300-\u036f]/g
 // What Unicode decomposition leaves unchanged, including the quotation marks that the iOS keyboard substitutes.
 const SEARCH_EQUIVALENTS = {
   ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', đ: 'd', ł: 'l', ı: 'i', ς: 'σ', '‘': "'", '’': "'", '“': '"', '”': '"'
 }
+const CHARACTERS_WITH_EQUIVALENTS = new RegExp(`[${Object.keys(SEARCH_EQUIVALENTS).join('')}]`, 'g')
 
 const truncate_text = (text, character_count) =>
   text.length <= character_count ? text : Array.from(text).slice(0, character_count).join('')
@@ -54,30 +55,27 @@ export const get_default_name = ({ rooms }) => {
   return `Room ${number}`
 }
 
-const fold_character = (character) => {
-  const is_combining_accent = character >= '\u0300' && character <= '\u036f'
-  return is_combining_accent ? '' : SEARCH_EQUIVALENTS[character] ?? character
-}
+const fold_text = (text) => text
+  .normalize('NFKD')
+  .toLowerCase()
+  .replace(COMBINING_ACCENTS, '')
+  .replace(CHARACTERS_WITH_EQUIVALENTS, (character) => SEARCH_EQUIVALENTS[character])
 
-const fold_text = (text) => text.normalize('NFKD').toLowerCase().replace(NON_ASCII_CHARACTERS, fold_character)
+// A search runs on every keystroke, so each list of rooms is folded once. Its names, which hold no line break, are
+// folded as one string: Hermes calls into the platform for every Unicode operation.
+const folded_names_by_list = new WeakMap()
 
-// A search runs on every keystroke. Rooms are immutable, so each name is folded once.
-const folded_names = new WeakMap()
-
-const get_folded_name = (room) => {
-  let folded_name = folded_names.get(room)
-  if (folded_name === undefined) {
-    folded_name = fold_text(room.name)
-    folded_names.set(room, folded_name)
+const get_folded_names = (rooms) => {
+  if (!folded_names_by_list.has(rooms)) {
+    folded_names_by_list.set(rooms, fold_text(rooms.map((room) => room.name).join('\n')).split('\n'))
   }
-  return folded_name
+  return folded_names_by_list.get(rooms)
 }
 
 // Returns the rooms whose name contains every word of `query`, ignoring case and accents.
 export const search_rooms = ({ rooms, query }) => {
-  let matches = rooms
-  for (const word of fold_text(query).match(/\S+/g) ?? []) {
-    matches = matches.filter((room) => get_folded_name(room).includes(word))
-  }
-  return matches
+  const words = fold_text(query).match(/\S+/g)
+  if (words === null) return rooms
+  const folded_names = get_folded_names(rooms)
+  return rooms.filter((_, index) => words.every((word) => folded_names[index].includes(word)))
 }

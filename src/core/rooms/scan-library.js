@@ -32,7 +32,7 @@ const group_listing = async ({ listing, run_task }) => {
 }
 
 // `createdAt` is an ISO 8601 time in UTC, so its text order is its time order.
-export const compare_newest_first = (first, second) =>
+const compare_newest_first = (first, second) =>
   (first.createdAt < second.createdAt) - (first.createdAt > second.createdAt)
 
 export const scan_library = async ({ files, directory, index, run_task }) => {

@@ -12,7 +12,7 @@ const RESERVED_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i
 // A leading dot hides a file, and Windows drops trailing dots and spaces.
 const EDGE_DOTS_AND_SPACES = /^[. ]+|[. ]+$/g
 
-export const get_share_file_name = (room_name) => {
+const get_share_file_name = (room_name) => {
   const base_name = room_name
     .replace(RESERVED_CHARACTERS, '-')
     .replace(EDGE_DOTS_AND_SPACES, '')

@@ -13,7 +13,7 @@ export const ACCENTS = ['blue', 'teal', 'green', 'amber', 'orange', 'red', 'viol
 
 const FORMAT_VERSION = 1
 const SETTINGS_KEY = 'settings'
-const DEFAULT_SETTINGS = { theme: 'system', accent: 'orange', lastMethod: 'tone' }
+export const DEFAULT_SETTINGS = { theme: 'system', accent: 'orange', lastMethod: 'tone' }
 const ALLOWED_VALUES = new Map([['theme', THEMES], ['accent', ACCENTS], ['lastMethod', ['tone', 'clap']]])
 
 const is_valid_setting = ([field, value]) => ALLOWED_VALUES.get(field)?.includes(value)
@@ -59,7 +59,7 @@ export const create_settings_store = ({ storage, files, directories, notify_room
       await enqueue_write(() => write_settings().then(sync_appearance))
     } catch (cause) {
       const detail = 'It applies until you close Afterroom. Choose it again to keep it.'
-      throw create_storage_error({ message: "The setting couldn't be saved", detail, cause })
+      throw create_storage_error({ message: 'The setting couldn’t be saved', detail, cause })
     }
   }
 

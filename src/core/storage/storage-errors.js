@@ -2,7 +2,7 @@
 
 import { CancelledError, UserError } from '#core/errors.js'
 
-const FULL_DISK_DETAIL = "Your phone's storage is full. Free up some space, then try again."
+const FULL_DISK_DETAIL = 'Your phone’s storage is full. Free up some space, then try again.'
 const DEFAULT_DETAIL = 'Try again. If it keeps happening, restart your phone.'
 
 // Returns the error to show for `cause`. An error that callers already know how to handle is returned unchanged.

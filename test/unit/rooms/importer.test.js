@@ -47,7 +47,7 @@ describe('one file', () => {
 
   test.each([
     ['Unsupported file', pick_mp3],
-    ["The file couldn't be imported", pick_unreadable_file]
+    ['The file couldn’t be imported', pick_unreadable_file]
   ])('can fail with "%s"', async (message, pick_failing_file) => {
     await importer.import_files([pick_failing_file()])
     expect(get_state()).toMatchObject({ status: 'failed', error: { message, detail: expect.any(String) } })

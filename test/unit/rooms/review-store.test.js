@@ -73,14 +73,14 @@ describe('with a draft in Review', () => {
 
   test('a failed Save can be repeated', async () => {
     library.set_fault(get_full_disk_error)
-    await expect(review_store.save()).rejects.toThrow("The room couldn't be saved")
+    await expect(review_store.save()).rejects.toThrow('The room couldn’t be saved')
     library.set_fault(null)
     expect(await review_store.save()).toMatchObject({ name: 'Stairwell' })
   })
 
   test('Save with an empty name keeps the draft', async () => {
     review_store.set_name('')
-    await expect(review_store.save()).rejects.toThrow("A name can't be empty")
+    await expect(review_store.save()).rejects.toThrow('A name can’t be empty')
     expect(get_review().draft).toBe(draft)
   })
 

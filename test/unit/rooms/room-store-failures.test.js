@@ -22,11 +22,11 @@ describe('on a full disk', () => {
   beforeEach(() => library.set_fault(get_full_disk_error))
 
   test.each([
-    ["The room couldn't be saved", () => library.save_room('Cave')],
-    ["The room couldn't be duplicated", () => room_store.duplicate_room(room)],
-    ["The new name couldn't be saved", rename_room]
+    ['The room couldn’t be saved', () => library.save_room('Cave')],
+    ['The room couldn’t be duplicated', () => room_store.duplicate_room(room)],
+    ['The new name couldn’t be saved', rename_room]
   ])('"%s" names the cause', async (message, change) => {
-    const detail = "Your phone's storage is full. Free up some space, then try again."
+    const detail = 'Your phone’s storage is full. Free up some space, then try again.'
     await expect(change()).rejects.toMatchObject({ name: 'UserError', message, detail })
   })
 
@@ -57,13 +57,13 @@ describe('on a full disk', () => {
 
 test.each(['hash_file', 'write_text', 'replace_file'])('a save that fails in %s leaves no file', async (operation) => {
   library.set_fault(fail_operation(operation))
-  await expect(library.save_room('Cave')).rejects.toThrow("The room couldn't be saved")
+  await expect(library.save_room('Cave')).rejects.toThrow('The room couldn’t be saved')
   expect(await library.list_names('/shared/rooms')).toEqual([`${room.id}.json`, `${room.id}.wav`])
 })
 
 test('a delete that can change no file keeps the room', async () => {
   library.set_fault(() => new Error('EROFS'))
-  await expect(room_store.delete_room(room)).rejects.toThrow("The room couldn't be deleted")
+  await expect(room_store.delete_room(room)).rejects.toThrow('The room couldn’t be deleted')
   expect(library.get_user_rooms()).toEqual([room])
 })
 
@@ -72,7 +72,7 @@ describe('when the index cannot be written', () => {
 
   test('a save succeeds, and the error is reported separately', async () => {
     await library.save_room('Cave')
-    expect(room_store.store.getState().index_error.message).toBe("The room list couldn't be updated")
+    expect(room_store.store.getState().index_error.message).toBe('The room list couldn’t be updated')
     expect(await get_names_after_restart()).toEqual(['Cave', 'Hall A'])
   })
 
@@ -86,7 +86,7 @@ describe('when the WAV disappears', () => {
   beforeEach(() => library.files.remove({ path: `/shared/rooms/${room.fileName}` }))
 
   test.each(['read_channels', 'duplicate_room'])('%s marks the audio as missing', async (method) => {
-    await expect(room_store[method](room)).rejects.toThrow("This room's audio is missing")
+    await expect(room_store[method](room)).rejects.toThrow('This room’s audio is missing')
     expect(room_store.store.getState().missing_audio_ids).toEqual([room.id])
   })
 
@@ -98,5 +98,5 @@ describe('when the WAV disappears', () => {
 
 test('a damaged WAV is reported as unreadable, not as an unsupported import', async () => {
   await library.files.write_bytes({ path: `/shared/rooms/${room.fileName}`, bytes: new Uint8Array(100) })
-  await expect(room_store.read_channels(room)).rejects.toThrow("This room's audio couldn't be read")
+  await expect(room_store.read_channels(room)).rejects.toThrow('This room’s audio couldn’t be read')
 })

@@ -159,7 +159,7 @@ test.each([
 })
 
 test('a launch that cannot list the directory can be tried again', async () => {
-  await expect(restart_app(fail_operation('list_directory'))).rejects.toThrow("Your rooms couldn't be opened")
+  await expect(restart_app(fail_operation('list_directory'))).rejects.toThrow('Your rooms couldn’t be opened')
   library.set_fault(null)
   await library.room_store.open()
   expect(library.get_user_rooms()).toEqual([room])

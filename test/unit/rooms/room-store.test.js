@@ -66,7 +66,7 @@ describe('save_room', () => {
   })
 
   test('refuses an empty name', async () => {
-    await expect(library.save_room('  ')).rejects.toThrow("A name can't be empty")
+    await expect(library.save_room('  ')).rejects.toThrow('A name can’t be empty')
   })
 })
 
@@ -100,7 +100,7 @@ describe('rename_room', () => {
 
   test('refuses an empty name', async () => {
     const { id } = await library.save_room('Hall')
-    await expect(room_store.rename_room({ id, name: '' })).rejects.toThrow("A name can't be empty")
+    await expect(room_store.rename_room({ id, name: '' })).rejects.toThrow('A name can’t be empty')
     expect(get_names(library.get_user_rooms())).toEqual(['Hall'])
   })
 
@@ -143,7 +143,7 @@ describe('delete_room', () => {
 })
 
 test.each(['rename_room', 'delete_room'])('%s refuses a starter', async (method) => {
-  await expect(room_store[method]({ id: SMALL_ROOM_ID, name: 'A' })).rejects.toThrow("Starter rooms can't be changed")
+  await expect(room_store[method]({ id: SMALL_ROOM_ID, name: 'A' })).rejects.toThrow('Starter rooms can’t be changed')
 })
 
 test.each(['rename_room', 'duplicate_room', 'delete_room'])('%s notifies the plug-in', async (method) => {

@@ -73,8 +73,8 @@ test('a full disk is named, and sharing works once there is space', async () => 
 })
 
 test.each([
-  [0, "This room's audio is missing"],
-  [100, "This room's audio couldn't be read"]
+  [0, 'This room’s audio is missing'],
+  [100, 'This room’s audio couldn’t be read']
 ])('a WAV of %i zero bytes is not shared', async (byte_count, message) => {
   const room = await library.save_room('Hall')
   await library.files.write_bytes({ path: `/shared/rooms/${room.fileName}`, bytes: new Uint8Array(byte_count) })

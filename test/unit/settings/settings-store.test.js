@@ -66,7 +66,7 @@ describe('after a failed write', () => {
   beforeEach(async () => {
     settings_store = await open_settings()
     library.set_fault(fail_operation('set_many'))
-    await expect(settings_store.update({ accent: 'red' })).rejects.toThrow("The setting couldn't be saved")
+    await expect(settings_store.update({ accent: 'red' })).rejects.toThrow('The setting couldn’t be saved')
     library.set_fault(null)
   })
 
