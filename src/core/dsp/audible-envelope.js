@@ -20,6 +20,7 @@ const ENERGY_GAIN = SECTIONS.reduce((gain, { b0 }) => gain * b0 * b0, 1)
 const measure_blocks = ({ samples, envelope, block_frame_count, state }) => {
   const [a1_1, a1_2, a1_3, a1_4, a1_5, a1_6, a1_7, a1_8] = SECTIONS.map(({ a1 }) => a1)
   const [a2_1, a2_2, a2_3, a2_4, a2_5, a2_6, a2_7, a2_8] = SECTIONS.map(({ a2 }) => a2)
+  const { dc_offset } = state
   let [s1_1, s1_2, s1_3, s1_4, s1_5, s1_6, s1_7, s1_8] = state.s1
   let [s2_1, s2_2, s2_3, s2_4, s2_5, s2_6, s2_7, s2_8] = state.s2
   let index = samples.length - 1
@@ -29,7 +30,7 @@ const measure_blocks = ({ samples, envelope, block_frame_count, state }) => {
     let energy = 0
     s2_1 += DENORMAL_OFFSET
     for (; index >= first_index; index--) {
-      const y0 = samples[index]
+      const y0 = samples[index] - dc_offset
       const y1 = y0 + s1_1
       s1_1 = s2_1 + 2 * y0 - a1_1 * y1
       s2_1 = y0 - a2_1 * y1
@@ -64,7 +65,9 @@ const measure_blocks = ({ samples, envelope, block_frame_count, state }) => {
 
 export function * measure_audible_envelope ({ samples, block_frame_count }) {
   const envelope = new Float32Array(Math.ceil(samples.length / block_frame_count))
-  const state = { s1: new Float64Array(SECTIONS.length), s2: new Float64Array(SECTIONS.length) }
+  // With the last sample subtracted, a file that ends on a DC offset does not start the filter with a step.
+  const dc_offset = samples[samples.length - 1]
+  const state = { dc_offset, s1: new Float64Array(SECTIONS.length), s2: new Float64Array(SECTIONS.length) }
   for (let offset = samples.length - samples.length % CHUNK_FRAME_COUNT; offset >= 0; offset -= CHUNK_FRAME_COUNT) {
     const chunk = samples.subarray(offset, offset + CHUNK_FRAME_COUNT)
     const chunk_envelope = envelope.subarray(offset / block_frame_count)

@@ -1,5 +1,5 @@
-// Everything that is stored about an impulse response, for captures, imports and starter rooms alike. The audio itself
-// is not changed.
+// Measures a peak-normalised 48 kHz impulse response: RT60, RT60 by octave, decay curves and wet gain. The samples are
+// not changed.
 
 import { measure_audible_envelope } from './audible-envelope.js'
 import { for_each_chunk, map_channels } from './chunks.js'

@@ -12,7 +12,8 @@ const HIGH_HZ = 8000
 const BLOCK_SIZE = 8192
 const OVERLAP = 1024
 
-// A file with next to nothing in the band must not have the rest of its spectrum amplified without limit.
+// A peak-normalised room needs little more than 1. The limit keeps a file with next to nothing in the band from having
+// the rest of its spectrum amplified without bound.
 const MAX_WET_GAIN = 4
 
 const apply_tapers = (block, taper) => {
