@@ -18,7 +18,7 @@ export const NO_RESOURCES = Object.freeze({
   is_microphone_open: false, is_screen_kept_on: false, timer_count: 0, cache_paths: []
 })
 
-export const wait_until = async (is_done) => {
+const wait_until = async (is_done) => {
   const start_ms = Date.now()
   while (!is_done()) {
     if (Date.now() - start_ms > TIMEOUT_MS) throw new Error(`${is_done} was still false after ${TIMEOUT_MS} ms.`)

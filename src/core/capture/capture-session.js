@@ -98,7 +98,8 @@ export const create_capture_session = ({ platform, directories, run_task, settin
     if (attempt_controller) return
     attempt_controller = new AbortController()
     const { signal } = attempt_controller
-    set_state({ is_starting: true })
+    // An earlier failure stays on screen until the microphone delivers.
+    set_state({ is_starting: true, peakDbfs: LEVEL_FLOOR_DBFS })
     try {
       await run_attempt(signal)
     } catch (error) {
@@ -108,6 +109,7 @@ export const create_capture_session = ({ platform, directories, run_task, settin
     }
   }
 
+  // Releases the microphone. open() starts the meter again.
   const cancel = () => end_attempt({ ...NO_RESULT, state: 'cancelled' })
 
   const open = () => {

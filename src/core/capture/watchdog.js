@@ -3,12 +3,13 @@
 
 const TICK_MS = 250
 
-// `on_timeout` must call stop().
 export const start_watchdog = ({ timeout_ms, on_timeout }) => {
   let remaining_ms = timeout_ms
   const timer = setInterval(() => {
     remaining_ms -= TICK_MS
-    if (remaining_ms <= 0) on_timeout()
+    if (remaining_ms > 0) return
+    clearInterval(timer)
+    on_timeout()
   }, TICK_MS)
 
   return {
