@@ -27,9 +27,9 @@ endif()
 
 if(AFTERROOM_BUILD_TESTS)
   file(GLOB INSTANCE_TEST_SOURCES CONFIGURE_DEPENDS
-    test/host-support/*.cpp test/instance/*.cpp test/rooms/*.cpp test/state/*.cpp test/view/*.cpp)
-  add_executable(afterroom_instance_tests ${INSTANCE_TEST_SOURCES})
+    test/support/*.cpp test/instance/*.cpp test/rooms/*.cpp test/state/*.cpp test/view/*.cpp)
+  add_executable(afterroom_instance_tests ${INSTANCE_TEST_SOURCES} test/engine/signals.cpp)
   target_link_libraries(afterroom_instance_tests PRIVATE afterroom_instance afterroom_test_main afterroom_warnings)
   target_compile_definitions(afterroom_instance_tests PRIVATE FIXTURE_DIRECTORY="${PROJECT_SOURCE_DIR}/test/fixtures")
-  add_test(NAME afterroom_instance_tests COMMAND afterroom_instance_tests)
+  add_test(NAME instance COMMAND afterroom_instance_tests)
 endif()

@@ -14,7 +14,7 @@ constexpr double THUMBNAIL_DURATION_SEC = 5;
 constexpr double THUMBNAIL_INSET = 6;
 
 constexpr std::array TIME_STEPS_SEC = {0.001, 0.002, 0.005, 0.01, 0.02, 0.05, 0.1, 0.2, 0.5, 1.0, 2.0, 5.0, 10.0};
-constexpr int MAX_TIME_INTERVAL_COUNT = 5;
+constexpr int MAX_TIME_INTERVAL_COUNT = 7;
 // A room this much longer than a round duration does not earn a further, almost empty interval.
 constexpr double MAX_AXIS_OVERRUN = 1.02;
 // Room for half of a centred label and all of the right-aligned last one, at 7 pt a character.
@@ -82,7 +82,7 @@ TimeAxis choose_time_axis(double length_sec) {
 
 std::string format_time(TimeAxis axis, int index) {
   if (index == 0) return "0";
-  const int decimal_count = axis.step_sec < 0.01 ? 3 : axis.step_sec < 0.1 ? 2 : 1;
+  const int decimal_count = std::max(0, -static_cast<int>(std::floor(std::log10(axis.step_sec))));
   std::ostringstream text;
   text << std::fixed << std::setprecision(decimal_count) << axis.step_sec * index;
   if (index == axis.interval_count) text << " s";

@@ -16,8 +16,8 @@ constexpr double MIN_FINE_RING_DIAMETER = 88;
 constexpr double TICK_INNER_RADIUS = 0.83;
 constexpr double TICK_OUTER_RADIUS = 0.99;
 constexpr double FACE_RADIUS = 0.7;
-constexpr double POINTER_INNER_RADIUS = 0.41;
-constexpr double POINTER_OUTER_RADIUS = 0.66;
+// The pointer is a notch in the rim. Any closer to the readout, it would read as a minus sign when horizontal.
+constexpr double POINTER_INNER_RADIUS = 0.53;
 constexpr double STROKE_WIDTH = 0.047;
 constexpr double READOUT_FONT_SIZE = 0.39;
 
@@ -39,7 +39,7 @@ Knob compute_knob(double diameter, ParameterRange range, float percent) {
   const double face_inset = radius * (1 - FACE_RADIUS);
 
   Knob knob;
-  knob.pointer = create_radial_line(radius, position, POINTER_INNER_RADIUS, POINTER_OUTER_RADIUS);
+  knob.pointer = create_radial_line(radius, position, POINTER_INNER_RADIUS, FACE_RADIUS);
   knob.face = {face_inset, face_inset, diameter * FACE_RADIUS, diameter * FACE_RADIUS};
   knob.stroke_width = std::fmax(2, radius * STROKE_WIDTH);
   knob.readout_font_size = std::round(radius * READOUT_FONT_SIZE);

@@ -17,7 +17,8 @@ constexpr double MIN_KNOB_DIAMETER = 64;
 constexpr double MAX_KNOB_DIAMETER = 160;
 // A row with a thumbnail and an RT60 leaves about 13 characters for the name at this width.
 constexpr double MIN_LIST_WIDTH = 300;
-constexpr double MIN_STACKED_HEIGHT = 240;
+// The knobs move below the display when the window is tall enough for it to keep 80 pt.
+constexpr double MIN_STACKED_HEIGHT = 250;
 constexpr double MAX_STACKED_ASPECT_RATIO = 1.5;
 
 double limit_knob_diameter(double diameter) {
