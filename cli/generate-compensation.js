@@ -12,7 +12,7 @@ import { apply_fade_out } from '#core/dsp/fades.js'
 import { create_fft } from '#core/dsp/fft.js'
 import { normalise_peak } from '#core/dsp/levels.js'
 import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
-import { get_mean } from '#core/dsp/statistics.js'
+import { get_sum } from '#core/dsp/statistics.js'
 import { create_task_runner } from '#core/task-runner.js'
 import { create_node_files } from '#dev/stand-ins/node-files.js'
 
@@ -41,8 +41,9 @@ const FFT_SIZE = 65536
 const LOWEST_FREQUENCY_HZ = 1
 
 const get_compensation_gain = (frequency_hz) => {
-  const speaker_db = get_mean(SPEAKER_CURVES.flatMap((curve) =>
-    SMOOTHING_OFFSETS_OCTAVES.map((offset) => interpolate_curve(curve, frequency_hz * 2 ** offset))))
+  const levels_db = SPEAKER_CURVES.flatMap((curve) =>
+    SMOOTHING_OFFSETS_OCTAVES.map((offset) => interpolate_curve(curve, frequency_hz * 2 ** offset)))
+  const speaker_db = get_sum(levels_db) / levels_db.length
   const boost_db = Math.min(-speaker_db, interpolate_curve(BOOST_LIMIT_CURVE, frequency_hz))
   return db_to_amplitude(boost_db) * get_bass_roll_off(frequency_hz)
 }

@@ -34,8 +34,8 @@ const create_phone = ({ draw_uniform, draw_log_uniform }) => {
   }))
   return {
     speaker_sections: [
-      ...design_high_pass({ cutoff_hz: draw_uniform(400, 800), order: 2 }),
-      ...design_high_pass({ cutoff_hz: draw_uniform(120, 250), order: 2 }),
+      ...design_high_pass({ cutoff_hz: draw_uniform(300, 750), order: 2 }),
+      ...design_high_pass({ cutoff_hz: draw_uniform(90, 200), order: 2 }),
       design_resonance({ frequency_hz: draw_uniform(3000, 6000), quality_factor: 0.6, gain_db: draw_uniform(3, 11) }),
       ...design_low_pass({ cutoff_hz: draw_uniform(9000, 14000), order: 4 }),
       ...chassis_resonances

@@ -1,37 +1,70 @@
-// Finds where each band's decay rises again because another sound reached the microphone.
+// Finds where another sound intrudes on each band's decay: the band rises, or stops falling while its neighbours fall.
 //
 // An echo also rises, but in all bands at once. Deconvolution delays each band of a foreign sound differently, so in
 // a tone capture the two can be told apart at any time. After a clap they cannot, and a late rise counts as foreign.
 
-import { count_segments } from './bands.js'
-import { db_to_power } from './decibels.js'
-import { get_mean, split_into_blocks } from './statistics.js'
+import { BANDS, count_segments, LONGEST_RELATIVE_DECAY } from './bands.js'
+import { power_to_db } from './decibels.js'
+import { get_median, list_block_means } from './statistics.js'
 
-// The level of a diffuse decay in such a block has a standard deviation of 1 dB in the narrowest bands.
-const BLOCK_SEGMENT_COUNT = count_segments(0.085)
-const DISTURBANCE_RATIO = db_to_power(6)
-const ECHO_RATIO = db_to_power(2)
-const ECHO_BAND_COUNT = 6
+const BLOCK_SEGMENT_COUNT = count_segments(0.043)
+// The first block holds the build-up of the reverb and the ringing of the speaker.
+const FIRST_BLOCK_INDEX = 1
+// A disturbance needs this long to pass the tolerance.
+const ONSET_BLOCK_COUNT = 2
+const NEIGHBOURHOOD_BAND_COUNT = 7
+const ECHO_RISE_DB = 2
+const ECHO_BAND_COUNT = BANDS.length / 2
 
-const is_echo = (band_levels, block_index) =>
-  band_levels.filter((levels) => levels[block_index] > levels[block_index - 1] * ECHO_RATIO).length >= ECHO_BAND_COUNT
+// The level of a diffuse decay fluctuates less the more bins a band has.
+const get_tolerance_db = ({ bin_count }) => 2.5 + 9 / Math.sqrt(bin_count)
 
-// For each band, the number of segments before its first disturbance. Echoes are accepted within the first
-// `echo_segment_count` segments.
-export const count_undisturbed_segments = ({ band_energies, echo_segment_count }) => {
-  const band_levels = band_energies.map((energies) => split_into_blocks(energies, BLOCK_SEGMENT_COUNT).map(get_mean))
-  const has_echo = band_levels[0]
-    .map((_, index) => index > 0 && index * BLOCK_SEGMENT_COUNT < echo_segment_count && is_echo(band_levels, index))
+const select_neighbourhood = (values, band_index) => {
+  const centred_start = band_index - (NEIGHBOURHOOD_BAND_COUNT - 1) / 2
+  const start = Math.max(0, Math.min(BANDS.length - NEIGHBOURHOOD_BAND_COUNT, centred_start))
+  return values.slice(start, start + NEIGHBOURHOOD_BAND_COUNT)
+}
 
-  return band_levels.map((levels, band_index) => {
-    // The first block is skipped: the reverb of a large room is still building up.
-    let quietest_index = 1
-    for (let index = 2; index < levels.length; index++) {
-      if (has_echo[index] || levels[index] < levels[quietest_index]) quietest_index = index
-      else if (levels[index] > levels[quietest_index] * DISTURBANCE_RATIO) {
-        return (quietest_index + 1) * BLOCK_SEGMENT_COUNT
-      }
+// The index of the first disturbed block, or Infinity.
+const find_disturbed_block = ({ levels_db, noise_db, tolerance_db, neighbour_changes_db, has_echo }) => {
+  let expected_db = levels_db[FIRST_BLOCK_INDEX]
+  let last_normal_index = FIRST_BLOCK_INDEX
+  for (let index = FIRST_BLOCK_INDEX + 1; index < levels_db.length; index++) {
+    // A band whose recording has ended counts as steady.
+    const change_db = get_median(neighbour_changes_db.map((changes_db) => changes_db[index] ?? 0))
+    const allowed_change_db = change_db < 0 ? change_db / LONGEST_RELATIVE_DECAY : Math.min(change_db, ECHO_RISE_DB)
+    expected_db = Math.max(noise_db, expected_db + allowed_change_db)
+
+    if (has_echo[index] || levels_db[index] <= expected_db) {
+      expected_db = levels_db[index]
+      last_normal_index = index
+    } else if (levels_db[index] > expected_db + tolerance_db) {
+      return Math.max(last_normal_index + 1, index - ONSET_BLOCK_COUNT)
     }
-    return band_energies[band_index].length
-  })
+  }
+  return Infinity
+}
+
+// For each band, the number of segments before its first disturbance, or Infinity. Echoes are accepted within the
+// first `echo_segment_count` segments.
+export function * count_undisturbed_segments ({ band_energies, noise_energies, echo_segment_count }) {
+  const get_level_db = (energy) => power_to_db(energy + Number.MIN_VALUE)
+  const band_levels_db = band_energies.map((energies) => list_block_means(energies, BLOCK_SEGMENT_COUNT).map(get_level_db))
+  const band_changes_db = band_levels_db.map((levels_db) =>
+    levels_db.map((level_db, index) => index > 0 ? level_db - levels_db[index - 1] : 0))
+  const has_echo = band_changes_db[0].map((_, index) => index * BLOCK_SEGMENT_COUNT < echo_segment_count &&
+    band_changes_db.filter((changes_db) => changes_db[index] > ECHO_RISE_DB).length >= ECHO_BAND_COUNT)
+
+  const counts = []
+  for (const [index, band] of BANDS.entries()) {
+    yield
+    counts.push(BLOCK_SEGMENT_COUNT * find_disturbed_block({
+      levels_db: band_levels_db[index],
+      noise_db: get_level_db(noise_energies[index]),
+      tolerance_db: get_tolerance_db(band),
+      neighbour_changes_db: select_neighbourhood(band_changes_db, index),
+      has_echo
+    }))
+  }
+  return counts
 }

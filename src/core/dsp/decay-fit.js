@@ -1,50 +1,82 @@
-// Fits an exponential decay to one band's segment energies, with the noise subtracted. A slope is the fall per segment
-// in dB, so it is positive for a decay.
+// Fits an exponential decay plus a known noise floor to one band's segment energies, by maximum likelihood for the
+// gamma-distributed energies of a diffuse field. Unlike a line through the levels in dB, this is unbiased down into
+// the noise and across the gaps between early reflections. A slope is the fall per segment in dB.
 
 import { db_to_power, power_to_db } from './decibels.js'
-import { get_mean, split_into_blocks } from './statistics.js'
+import { get_peak } from './levels.js'
+import { count_segments_above } from './noise-floor.js'
+import { list_block_means } from './statistics.js'
 
-const BLOCK_DECAY_DB = 3
-// A block of pure noise can fall below the floor. It then counts as this share of the floor.
-const MINIMUM_SIGNAL_SHARE = 0.1
+// The fit covers the time to reach the noise floor or to fall 35 dB, and 40 % more.
+const FITTED_RANGE_RATIO = db_to_power(-35)
+const FITTED_TIME_FACTOR = +(process.env.TF??1.4)
+const BLOCK_COUNT = 16
+const ITERATION_COUNT = 6
+// Limits the pull of one strong echo.
+const LARGEST_RELATIVE_ERROR = 3
 
-export const subtract_noise = (energy, noise_energy) => Math.max(energy - noise_energy, energy * MINIMUM_SIGNAL_SHARE)
-
-const fit_slope = (levels_db) => {
-  const count = levels_db.length
-  const covariance = levels_db.reduce((sum, level_db, index) => sum + ((count - 1) / 2 - index) * level_db, 0)
-  return covariance / (count * (count * count - 1) / 12)
-}
-
-// Returns { slope_db, span_db, segment_count } of a least-squares line through blocks of about 3 dB of decay.
-// `energies` end at about `end_energy`. span_db is 0 where there is nothing to fit.
-export const fit_decay = ({ energies, noise_energy, end_energy }) => {
-  const no_fit = { slope_db: 0, span_db: 0, segment_count: 0 }
-  if (energies.length < 2) return no_fit
-
-  const block_count = Math.max(2, power_to_db(Math.max(...energies) / end_energy) / BLOCK_DECAY_DB)
-  const block_size = Math.max(1, Math.floor(energies.length / block_count))
-  const levels_db = split_into_blocks(energies, block_size)
-    .map((block) => power_to_db(Math.max(get_mean(block) - noise_energy, end_energy * MINIMUM_SIGNAL_SHARE)))
-
-  // The reverb of a large room builds up first.
-  const opening_levels_db = levels_db.slice(0, Math.ceil(levels_db.length / 3))
-  const loudest_db = Math.max(...opening_levels_db)
-  const fitted_levels_db = levels_db.slice(levels_db.findIndex((level_db) => level_db > loudest_db - BLOCK_DECAY_DB))
-
-  const slope_db = fit_slope(fitted_levels_db) / block_size
-  const segment_count = fitted_levels_db.length * block_size
-  return slope_db > 0 ? { slope_db, span_db: slope_db * segment_count, segment_count } : no_fit
-}
-
-// The energy at segment 0 of the decay with `slope_db` that holds as much energy as the band from `start` to `end`.
-export const match_initial_energy = ({ energies, noise_energy, slope_db, start, end }) => {
-  const ratio = db_to_power(-slope_db)
-  let measured = 0
-  let modelled = 0
-  for (let index = start, weight = ratio ** start; index < end; index++, weight *= ratio) {
-    measured += energies[index] - noise_energy
-    modelled += weight
+// One step of Fisher scoring: a weighted line through the relative errors corrects ln(energy) and the decay rate.
+const refine_estimate = ({ blocks, noise_energy, estimate: { energy, rate } }) => {
+  let weight_sum = 0
+  let time_sum = 0
+  let squared_time_sum = 0
+  let error_sum = 0
+  let timed_error_sum = 0
+  for (let time = 0; time < blocks.length; time++) {
+    const signal = energy * Math.exp(-rate * time)
+    const signal_share = signal / (signal + noise_energy)
+    const weight = signal_share * signal_share
+    const error = signal_share * Math.min(LARGEST_RELATIVE_ERROR, blocks[time] / (signal + noise_energy) - 1)
+    weight_sum += weight
+    time_sum += weight * time
+    squared_time_sum += weight * time * time
+    error_sum += error
+    timed_error_sum += error * time
   }
-  return measured > 0 ? measured / modelled : 0
+
+  const mean_time = time_sum / weight_sum
+  const information = squared_time_sum - mean_time * time_sum
+  const trend = (timed_error_sum - mean_time * error_sum) / information
+  return { energy: energy * Math.exp(error_sum / weight_sum - trend * mean_time), rate: rate - trend, information }
+}
+
+// Returns { slope_db, variance, start_energy }, where variance is that of ln(slope_db), or null if nothing decays.
+export const fit_decay = ({ energies, noise_energy, bin_count }) => {
+  const end_energy = Math.max(noise_energy, get_peak(energies) * FITTED_RANGE_RATIO)
+  const decay_count = count_segments_above(energies, noise_energy + end_energy)
+  if (decay_count < 2) return null
+
+  const fitted_energies = energies.subarray(0, Math.ceil(decay_count * FITTED_TIME_FACTOR) + 1)
+  const block_size = Math.ceil(fitted_energies.length / BLOCK_COUNT)
+  const blocks = list_block_means(fitted_energies, block_size)
+
+  const loudest_energy = Math.max(...blocks)
+  let estimate = { energy: loudest_energy, rate: Math.log(loudest_energy / end_energy) * block_size / decay_count }
+  for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
+    estimate = refine_estimate({ blocks, noise_energy, estimate })
+  }
+
+  const { energy, rate, information } = estimate
+  const variance = 1 / (information * bin_count * block_size * rate ** 2)
+  if (!(rate > 0 && variance > 0 && Number.isFinite(variance * energy))) return null
+  return { slope_db: power_to_db(Math.E) * rate / block_size, variance, start_energy: energy }
+}
+
+// The initial energy of the decay with `slope_db` that best matches `energies`. The first pass matches the total
+// energy, and the second weights each segment by the inverse of its variance.
+export const match_initial_energy = ({ energies, noise_energy, slope_db }) => {
+  const { length } = energies
+  const ratio = db_to_power(-slope_db)
+  const match_energy = (get_weight) => {
+    let measured = 0
+    let modelled = 0
+    for (let index = 0, decay = 1; index < length; index++, decay *= ratio) {
+      const weight = get_weight(decay)
+      measured += weight * (energies[index] - noise_energy)
+      modelled += weight * decay
+    }
+    return measured > 0 ? measured / modelled : 0
+  }
+  const rough_energy = match_energy(() => 1)
+  return rough_energy > 0 ? match_energy((decay) => decay / (decay + noise_energy / rough_energy) ** 2) : 0
 }

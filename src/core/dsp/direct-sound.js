@@ -5,7 +5,7 @@ import { power_to_db } from './decibels.js'
 import { apply_fade_in } from './fades.js'
 import { get_energy, get_peak } from './levels.js'
 import { ROOM_SAMPLE_RATE } from './sample-rate.js'
-import { get_median, split_into_blocks } from './statistics.js'
+import { get_median, measure_blocks } from './statistics.js'
 
 const FRAMES_PER_MS = ROOM_SAMPLE_RATE / 1000
 // A trimmed response starts this long before its direct peak.
@@ -41,10 +41,8 @@ const find_first_arrival = ({ samples, start, index, threshold }) => {
   return arrival
 }
 
-const measure_noise_rms = (samples) => {
-  const energies = split_into_blocks(samples, NOISE_BLOCK_FRAME_COUNT).map((block) => get_energy(block))
-  return Math.sqrt(get_median(energies) / NOISE_BLOCK_FRAME_COUNT)
-}
+const measure_noise_rms = (samples) =>
+  Math.sqrt(get_median(measure_blocks(samples, NOISE_BLOCK_FRAME_COUNT, get_energy)) / NOISE_BLOCK_FRAME_COUNT)
 
 // The index of the earliest direct peak in any channel between `start` (at least BACKGROUND_LEAD_FRAMES) and `end`.
 export const find_direct_peak = ({ channels, start, end }) => {

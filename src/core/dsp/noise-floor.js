@@ -3,7 +3,7 @@
 import { count_segments } from './bands.js'
 import { db_to_power } from './decibels.js'
 import { create_spectrogram } from './spectrogram.js'
-import { get_mean, get_median, split_into_blocks } from './statistics.js'
+import { get_median, list_block_means } from './statistics.js'
 
 const BLOCK_SEGMENT_COUNT = count_segments(0.1)
 // A level that falls less than 1 dB in half a second or more belongs to no room: its RT60 would be over 30 s.
@@ -16,17 +16,19 @@ export function * measure_noise_floors ({ channels, equaliser }) {
   yield * spectrogram.analyse_frames({ frame_count: channels[0].length })
   // Half of the first segment precedes the signal.
   return spectrogram.get_band_energies()
-    .map((energies) => get_median(split_into_blocks(energies.subarray(1), BLOCK_SEGMENT_COUNT).map(get_mean)))
+    .map((energies) => get_median(list_block_means(energies.subarray(1), BLOCK_SEGMENT_COUNT)))
 }
 
-// The energy at which the second half of a band's decay stands still, or 0 if it keeps falling. This is the floor
-// when noise began after the reference was taken, such as an amplifier's hiss.
-export const find_plateau_energy = (energies) => {
+// Noise can begin after the reference was taken, as an amplifier's hiss does. If the second half of a band's decay
+// stands still, clearly above `reference_energy`, that level is the floor.
+export const correct_noise_floor = ({ energies, reference_energy }) => {
   const quarter_count = Math.floor(energies.length / 4)
-  if (quarter_count < MINIMUM_PLATEAU_SEGMENT_COUNT) return 0
+  if (quarter_count < MINIMUM_PLATEAU_SEGMENT_COUNT) return reference_energy
 
-  const [earlier, later] = split_into_blocks(energies, quarter_count).slice(2).map(get_median)
-  return earlier < later * PLATEAU_RATIO ? Math.min(earlier, later) : 0
+  const levels = [2, 3].map((index) => get_median(energies.subarray(index * quarter_count, (index + 1) * quarter_count)))
+  const plateau_energy = Math.min(...levels)
+  const is_plateau = Math.max(...levels) < plateau_energy * PLATEAU_RATIO
+  return is_plateau && plateau_energy > reference_energy * PLATEAU_RATIO ? plateau_energy : reference_energy
 }
 
 // How many leading segments stand above `threshold`. The index at which the summed excess peaks needs no smoothing

@@ -1,50 +1,65 @@
 // Decides, for one band, how much of the recording is kept and how its decay is continued below the noise.
+//
+// A plan is { gains, matched_start, continuation_energy, slope_db, segment_count }: an amplitude gain for each kept
+// segment, then noise that starts at continuation_energy with the spectrum of the segments from matched_start on.
 
 import { count_segments } from './bands.js'
-import { match_initial_energy, subtract_noise } from './decay-fit.js'
+import { match_initial_energy } from './decay-fit.js'
 import { db_to_power, power_to_db } from './decibels.js'
+import { count_segments_above } from './noise-floor.js'
 
-export const MAXIMUM_SEGMENT_COUNT = count_segments(8)
+const MAXIMUM_SEGMENT_COUNT = count_segments(8)
 const FINAL_DECAY_DB = 65
 // The continuation takes its level from this much of the end of the kept part.
-const MATCHED_DECAY_DB = 12
+const MATCHED_DECAY_DB = 20
+// A bass band that starts lower than this may be a swell of rumble, which the equalisers have also boosted.
+const LOWEST_BASS_SNR_DB = 10
+// A segment can fall below the noise floor by chance, and silencing it would leave a hole.
+const MINIMUM_SIGNAL_SHARE = 0.1
 // Kept when no band decays, so that the result is never empty.
 const MINIMUM_TRUNCATED_SEGMENT_COUNT = count_segments(0.1)
 
-// Amplitude gains that take the noise's share out of each kept segment, and hold the first ones to `ringing_limits`.
-const get_segment_gains = ({ energies, noise_energy, ringing_limits, kept_count }) =>
-  energies.subarray(0, kept_count).map((energy, index) => {
+// Takes the noise's share out of each segment, and holds the first ones to `ringing_limits`.
+const get_segment_gains = ({ energies, noise_energy, ringing_limits = [], power_gain = 1 }) =>
+  energies.map((energy, index) => {
     const limited_energy = index < ringing_limits.length ? Math.min(energy, ringing_limits[index]) : energy
-    return energy > 0 ? Math.sqrt(subtract_noise(limited_energy, noise_energy) / energy) : 0
+    const signal_energy = Math.max(limited_energy - noise_energy, limited_energy * MINIMUM_SIGNAL_SHARE)
+    return energy > 0 ? Math.sqrt(power_gain * signal_energy / energy) : 0
   })
 
-// Returns { gains, matched_start, continuation_energy, slope_db, segment_count }: a gain for each kept segment, then
-// noise that starts at continuation_energy with the spectrum of the segments from matched_start on.
-export const plan_continued_band = ({ band, decay, ringing_limits, fit_start }) => {
-  const { energies, noise_energy, kept_end } = band
-  const { slope_db, initial_energy, is_fitted } = decay
+// A band is within 3 dB of its noise floor once the fitted decay has fallen to that floor. Reading this point from
+// the fit keeps a chance swell of the noise from moving it. An echo or a second slope can still stand clear later.
+const count_kept_segments = ({ band: { energies, clear_count }, decay: { slope_db, snr_db, is_fitted }, is_bass }) => {
+  if (is_bass && snr_db < LOWEST_BASS_SNR_DB) return 0
+  const audible_count = Math.max(Math.round(snr_db / slope_db), is_fitted ? clear_count : 0)
+  return Math.min(audible_count, Math.max(clear_count, Math.ceil(FINAL_DECAY_DB / slope_db)), energies.length)
+}
 
-  // Whatever outlasts the borrowed slope in a band without a fit of its own is noise.
-  const credible_decay_db = is_fitted ? FINAL_DECAY_DB : Math.min(FINAL_DECAY_DB, power_to_db(initial_energy / noise_energy))
-  const kept_count = credible_decay_db > 0 ? Math.min(kept_end, Math.ceil(credible_decay_db / slope_db)) : 0
+export const plan_continued_band = ({ band, decay, is_bass, fit_start, ringing_limits, power_gain }) => {
+  const { energies, noise_energy } = band
+  const { slope_db, initial_energy } = decay
+  const kept_count = count_kept_segments({ band, decay, is_bass })
 
   const matched_start = Math.max(fit_start, kept_count - Math.ceil(MATCHED_DECAY_DB / slope_db))
-  const continuation_energy = db_to_power(-slope_db * kept_count) *
-    match_initial_energy({ energies, noise_energy, slope_db, start: matched_start, end: kept_count })
-  const remaining_db = continuation_energy > 0 ? FINAL_DECAY_DB - Math.max(0, power_to_db(initial_energy / continuation_energy)) : 0
+  const matched_energies = energies.subarray(matched_start, kept_count)
+  const end_energy = match_initial_energy({ energies: matched_energies, noise_energy, slope_db }) *
+    db_to_power(-slope_db * matched_energies.length)
+  const fallen_db = end_energy > 0 ? Math.max(0, power_to_db(initial_energy / end_energy)) : Infinity
+  const continued_count = Math.max(0, Math.ceil((FINAL_DECAY_DB - fallen_db) / slope_db))
 
   return {
-    gains: get_segment_gains({ energies, noise_energy, ringing_limits, kept_count }),
+    gains: get_segment_gains({ energies: energies.subarray(0, kept_count), noise_energy, ringing_limits, power_gain }),
     matched_start,
-    continuation_energy,
+    continuation_energy: end_energy * power_gain,
     slope_db,
-    segment_count: Math.min(MAXIMUM_SEGMENT_COUNT, kept_count + Math.max(0, Math.ceil(remaining_db / slope_db)))
+    segment_count: Math.min(MAXIMUM_SEGMENT_COUNT, kept_count + continued_count)
   }
 }
 
 // For a response in which no band has a measurable decay.
-export const plan_truncated_band = ({ energies, noise_energy, kept_end }) => {
-  const kept_count = Math.min(MAXIMUM_SEGMENT_COUNT, Math.max(MINIMUM_TRUNCATED_SEGMENT_COUNT, kept_end))
-  const gains = get_segment_gains({ energies, noise_energy, ringing_limits: [], kept_count })
+export const plan_truncated_band = ({ energies, noise_energy }) => {
+  const audible_count = Math.max(MINIMUM_TRUNCATED_SEGMENT_COUNT, count_segments_above(energies, 2 * noise_energy))
+  const kept_energies = energies.subarray(0, Math.min(MAXIMUM_SEGMENT_COUNT, audible_count))
+  const gains = get_segment_gains({ energies: kept_energies, noise_energy })
   return { gains, matched_start: gains.length, continuation_energy: 0, slope_db: 0, segment_count: gains.length }
 }

@@ -9,6 +9,7 @@ import { create_input_level, slice_channels } from './input-level.js'
 import { create_tone_capture } from './tone-capture.js'
 
 const CAPTURE_FACTORIES = { tone: create_tone_capture, clap: create_clap_capture }
+const LOW_SIGNAL_SNR_DB = 30
 const STEP_FRAME_COUNT = 4096
 // Building the reverb and analysing it take about equally long.
 const REVERB_PROGRESS = 0.5
@@ -16,8 +17,8 @@ const REVERB_PROGRESS = 0.5
 const replace_non_finite = (samples) =>
   Number.isFinite(get_energy(samples)) ? samples : samples.map((sample) => Number.isFinite(sample) ? sample : 0)
 
-const list_warnings = ({ is_disturbed, is_low_signal }) =>
-  [is_disturbed && WARNINGS.disturbed, is_low_signal && WARNINGS.low_signal].filter(Boolean)
+const list_warnings = ({ is_disturbed, snr_db }) =>
+  [is_disturbed && WARNINGS.disturbed, snr_db < LOW_SIGNAL_SNR_DB && WARNINGS.low_signal].filter(Boolean)
 
 // `compensation` is the stored response of the speaker and microphone, or null for no correction.
 export const create_capture_pipeline = ({ method, sample_rate, channel_count, route, compensation = null }) => {

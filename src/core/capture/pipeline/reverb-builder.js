@@ -2,26 +2,20 @@
 // holds no recorded noise.
 
 import { FIRST_FULL_SEGMENT, measure_band_decays } from '#core/dsp/band-decays.js'
-import { select_bands } from '#core/dsp/bands.js'
-import { db_to_power } from '#core/dsp/decibels.js'
+import { BANDS, select_bands, SIGNAL_RANGE } from '#core/dsp/bands.js'
 import { decorrelate_mono } from '#core/dsp/decorrelation.js'
 import { OCTAVE_CENTRES_HZ } from '#core/dsp/octaves.js'
+import { get_residual_gains } from '#core/dsp/residual-correction.js'
 import { find_ringing_limits } from '#core/dsp/speaker-ringing.js'
 import { get_median } from '#core/dsp/statistics.js'
 import { plan_continued_band, plan_truncated_band } from '#core/dsp/tail-plan.js'
 import { synthesise_response } from '#core/dsp/tail-synthesis.js'
 
-const LOW_SIGNAL_RATIO = db_to_power(30)
-const SIGNAL_RANGE = { low_hz: 500, high_hz: 4000 }
-// T20 reads the first 25 dB of a decay. A disturbance matters when it ends that range early in over an octave.
+// An octave's RT60 is reported when 12 dB of its decay were recorded at least 6 dB above the noise.
+const REPORTED_SNR_DB = 17
+// T20 reads the first 25 dB of a decay. A disturbance matters when it cuts that short in more than an octave.
 const ESSENTIAL_DECAY_DB = 25
-const DISTURBED_BAND_COUNT = 5
-
-// The signal-to-noise ratio is the start of the reverb over the noise floor, as the median of the middle bands.
-const has_low_signal = ({ bands, decays }) => {
-  const ratios = decays.map(({ initial_energy }, index) => initial_energy > 0 ? initial_energy / bands[index].noise_energy : 0)
-  return get_median(select_bands({ values: ratios, ...SIGNAL_RANGE })) < LOW_SIGNAL_RATIO
-}
+const DISTURBED_BAND_COUNT = 4
 
 const has_disturbed_decay = ({ bands, decays }) => {
   const is_cut_short = bands.map(({ is_disturbed, energies }, index) =>
@@ -29,30 +23,37 @@ const has_disturbed_decay = ({ bands, decays }) => {
   return select_bands({ values: is_cut_short, ...SIGNAL_RANGE }).filter(Boolean).length >= DISTURBED_BAND_COUNT
 }
 
-const list_measured_octaves = (decays) => OCTAVE_CENTRES_HZ.map((centre_hz) => {
-  const range = { low_hz: centre_hz / Math.SQRT2, high_hz: centre_hz * Math.SQRT2 }
-  return decays !== null && select_bands({ values: decays, ...range }).some(({ is_fitted }) => is_fitted)
+const is_octave_measured = ({ decays, centre_hz }) =>
+  select_bands({ values: decays, low_hz: centre_hz / Math.SQRT2, high_hz: centre_hz * Math.SQRT2 })
+    .some(({ is_fitted, snr_db }) => is_fitted && snr_db >= REPORTED_SNR_DB)
+
+// The signal-to-noise ratio is the start of the reverb over the noise floor, as the median of the middle bands.
+const assess_quality = ({ bands, decays }) => ({
+  snr_db: decays ? get_median(select_bands({ values: decays.map(({ snr_db }) => snr_db), ...SIGNAL_RANGE })) : 0,
+  is_disturbed: decays !== null && has_disturbed_decay({ bands, decays }),
+  measured_octaves: OCTAVE_CENTRES_HZ.map((centre_hz) => decays !== null && is_octave_measured({ decays, centre_hz }))
 })
 
-// `bands` come from delimit_bands(). Returns { channels, measured_octaves, is_low_signal, is_disturbed }.
-export function * build_reverb ({ spectra, bands, channel_count, has_speaker_ringing }) {
+// `bands` come from delimit_bands(). Returns { channels, snr_db, is_disturbed, measured_octaves }.
+export function * build_reverb ({ spectra, bands, channel_count, has_speaker_ringing = false, is_compensated = false }) {
   const band_limits = has_speaker_ringing ? yield * find_ringing_limits({ bands }) : bands.map(() => [])
   const fit_starts = band_limits.map((limits) => Math.max(FIRST_FULL_SEGMENT, limits.length))
   const decays = yield * measure_band_decays({ bands, fit_starts })
+  const power_gains = decays && is_compensated ? get_residual_gains(decays) : bands.map(() => 1)
 
-  const plans = []
-  for (const [index, band] of bands.entries()) {
-    plans.push(decays
-      ? plan_continued_band({ band, decay: decays[index], ringing_limits: band_limits[index], fit_start: fit_starts[index] })
-      : plan_truncated_band(band))
-    yield
-  }
+  const plan_band = (band, index) => plan_continued_band({
+    band,
+    decay: decays[index],
+    is_bass: BANDS[index].is_bass,
+    fit_start: fit_starts[index],
+    ringing_limits: band_limits[index],
+    power_gain: power_gains[index]
+  })
+  yield
+  const plans = bands.map(decays ? plan_band : plan_truncated_band)
+  yield
+
   const response = yield * synthesise_response({ spectra, plans, channel_count })
-
-  return {
-    channels: channel_count === 2 ? response : yield * decorrelate_mono({ samples: response[0] }),
-    measured_octaves: list_measured_octaves(decays),
-    is_low_signal: decays === null || has_low_signal({ bands, decays }),
-    is_disturbed: decays !== null && has_disturbed_decay({ bands, decays })
-  }
+  const channels = channel_count === 2 ? response : yield * decorrelate_mono({ samples: response[0] })
+  return { channels, ...assess_quality({ bands, decays }) }
 }

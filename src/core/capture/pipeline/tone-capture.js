@@ -18,7 +18,8 @@ export function * create_tone_capture ({ sample_rate, channel_count, route, comp
   const is_builtin = route.input.type === 'builtin' && route.output.type === 'builtin'
   const recording = create_recording_buffer({ sample_rate, channel_count, capacity_sec: RECORDING_SEC })
   yield
-  const equaliser = compensation && create_compensation_equaliser(compensation)
+  const is_compensated = compensation !== null
+  const equaliser = is_compensated ? create_compensation_equaliser(compensation) : null
   const response = yield * create_tone_response({ recording, equaliser, is_builtin })
   const slam_detector = create_slam_detector({ recording })
 
@@ -43,9 +44,9 @@ export function * create_tone_capture ({ sample_rate, channel_count, route, comp
 
     yield * recording.close()
     const { latency_frames, ...measurement } = yield * response.complete_response()
-    const reverb = yield * build_reverb({ ...measurement, has_speaker_ringing: is_builtin })
+    const reverb = yield * build_reverb({ ...measurement, has_speaker_ringing: is_builtin, is_compensated })
     const has_slam = slam_detector.has_slam({ latency_sec: latency_frames / ROOM_SAMPLE_RATE })
-    return { ...reverb, is_disturbed: reverb.is_disturbed || has_slam, latency_frames: Math.max(0, latency_frames) }
+    return { ...reverb, is_disturbed: has_slam, latency_frames: Math.max(0, latency_frames) }
   }
 
   return { push, finish, get_status: () => ({ is_complete: received_count === end_index, clap_detected: false }) }

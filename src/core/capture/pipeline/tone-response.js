@@ -91,8 +91,8 @@ export function * create_tone_response ({ recording, equaliser, is_builtin }) {
     const { spectrogram, noise_energies, channel_indices, onset_index, latency_frames } = room
     const { spectra } = spectrogram
     const recorded_counts = BANDS.map(count_recorded_segments)
-    const is_unfinished = ({ kept_end }, index) =>
-      spectra.length < recorded_counts[index] && kept_end > spectra.length - UNFINISHED_SEGMENT_COUNT
+    const is_unfinished = ({ clear_count }, index) =>
+      spectra.length < recorded_counts[index] && clear_count > spectra.length - UNFINISHED_SEGMENT_COUNT
 
     for (;;) {
       const band_energies = spectrogram.get_band_energies()
