@@ -2,14 +2,14 @@
 
 import { SAMPLE_FILES } from '#test/support/sample-files.js'
 
-// Matches a button by its whole label, or by a pattern. Controls hidden from screen readers do not match.
+// Controls hidden from screen readers do not match.
 export const get_button = (page, name) => page.getByRole('button', { name, exact: true })
 
 export const press_button = (page, name) => get_button(page, name).last().click()
 
 export const choose_option = (page, name) => page.getByRole('radio', { name, exact: true }).click()
 
-export const get_room_row = (page, room_name) => get_button(page, new RegExp(`^${room_name}, `))
+export const get_room_row = (page, room_name) => page.getByRole('link', { name: new RegExp(`^${room_name}, `) })
 
 export const wait_for_heading = (page, name) => page.getByRole('heading', { name, exact: true }).waitFor()
 

@@ -12,6 +12,9 @@ export const SOURCES = Object.freeze({
   starter: { label: 'Starter', icon: Box }
 })
 
-export const format_seconds = (duration_sec) => duration_sec.toFixed(2)
+// An RT60 of 0 means that the file has no decay to measure.
+export const format_rt60 = (rt60_sec) => rt60_sec > 0 ? rt60_sec.toFixed(2) : '-.--'
+
+export const describe_rt60 = (rt60_sec) => rt60_sec > 0 ? `RT60 ${format_rt60(rt60_sec)} seconds` : 'RT60 not measured'
 
 export const format_channels = (channel_count) => channel_count === 2 ? 'Stereo' : 'Mono'

@@ -12,7 +12,12 @@ const ICON_GLOW_WIDTHS = [4, 3.2, 2.4]
 
 export const Readout = ({ variant = 'readout_large', children }) => {
   const theme = useTheme()
-  return <Text variant={variant} style={[styles.text, { textShadowColor: theme.text_glow }]}>{children}</Text>
+  const glow = {
+    textShadowColor: theme.text_glow,
+    textShadowRadius: TEXT_GLOW_RADIUS,
+    textShadowOffset: { width: 0, height: 0 }
+  }
+  return <Text variant={variant} style={[styles.text, glow]}>{children}</Text>
 }
 
 export const IconReadout = ({ icon: Glyph, size }) => {
@@ -31,11 +36,6 @@ export const IconReadout = ({ icon: Glyph, size }) => {
 
 const styles = StyleSheet.create({
   // A text's shadow is clipped to its box, so the box grows by the radius without moving the text.
-  text: {
-    padding: TEXT_GLOW_RADIUS,
-    margin: -TEXT_GLOW_RADIUS,
-    textShadowRadius: TEXT_GLOW_RADIUS,
-    textShadowOffset: { width: 0, height: 0 }
-  },
+  text: { padding: TEXT_GLOW_RADIUS, margin: -TEXT_GLOW_RADIUS },
   icon_glow: { position: 'absolute', opacity: 0.08 }
 })

@@ -9,7 +9,7 @@ import { Display } from '#views/components/display/display.jsx'
 import { Readout } from '#views/components/display/readout.jsx'
 import { useLayoutSize } from '#views/hooks/use-layout-size.js'
 import { useTheme } from '#views/hooks/use-theme.js'
-import { format_channels, format_seconds } from '#views/room-labels.js'
+import { describe_rt60, format_channels, format_rt60 } from '#views/room-labels.js'
 
 import { DecayPlot, RIGHT_CHANNEL_DASHES } from './decay-plot.jsx'
 
@@ -28,8 +28,8 @@ const LegendEntry = ({ label, dashes }) => {
   )
 }
 
-const describe_decay = ({ channels, rt60Sec }) =>
-  `${format_channels(channels)} decay curve. RT60: sound takes ${format_seconds(rt60Sec)} seconds to fall by 60 dB.`
+const describe_decay = ({ channels, lengthSec, rt60Sec }) =>
+  `${format_channels(channels)} decay curve over ${lengthSec.toFixed(1)} seconds, ${describe_rt60(rt60Sec)}`
 
 // `height_ratio` is the chart's share of the window's height.
 export const DecayChart = ({ metadata, length_percent = 100, height_ratio }) => {
@@ -46,7 +46,7 @@ export const DecayChart = ({ metadata, length_percent = 100, height_ratio }) => 
       </View>
       <View style={styles.row}>
         <View style={styles.value}>
-          <Readout>{format_seconds(metadata.rt60Sec)}</Readout>
+          <Readout>{format_rt60(metadata.rt60Sec)}</Readout>
           <Text variant='readout' style={styles.unit}>s</Text>
         </View>
         <View style={styles.legend}>

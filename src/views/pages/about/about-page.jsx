@@ -38,7 +38,10 @@ const CREDITS = [
       'nbrosowsky. CC BY 3.0: creativecommons.org/licenses/by/3.0'
   },
   { title: 'Type', text: 'Commit Mono by Eigil Nikolajsen, and Departure Mono by Helena Zhang.' },
-  { title: 'Plug-in', text: 'Sample rate converter designed by Aleksey Vaneev of Voxengo. WAV reader by David Reid.' },
+  {
+    title: 'Plug-in',
+    text: 'r8brain sample rate converter designed by Aleksey Vaneev of Voxengo (MIT). miniaudio by David Reid (MIT-0).'
+  },
   { title: 'Starter rooms', text: 'Modelled for Afterroom, not recorded.' }
 ]
 

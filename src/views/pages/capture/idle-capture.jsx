@@ -36,7 +36,8 @@ const NOISE_INTERVAL_MS = 600
 const ReadyReadout = () => {
   const noise_dbfs = useSampledLevel({ interval_ms: NOISE_INTERVAL_MS, combine: Math.min })
   const verdict = noise_dbfs > NOISY_ROOM_DBFS ? 'Room is noisy' : 'Room is quiet'
-  return <RingReadout word='READY' caption={noise_dbfs === null ? 'Listening' : verdict} />
+  // A blank caption keeps the word from moving when the first level arrives.
+  return <RingReadout word='READY' caption={noise_dbfs === null ? '\u00a0' : verdict} />
 }
 
 const StatusReadout = ({ permission, route_refusal }) => {
@@ -46,22 +47,18 @@ const StatusReadout = ({ permission, route_refusal }) => {
   return <ReadyReadout />
 }
 
-const Guidance = ({ method, route_refusal, has_external_device }) => {
-  if (route_refusal) return <Notice message={route_refusal} />
-  if (has_external_device) return <UncorrectedNotice />
-  return <Text variant='secondary' color='text_secondary'>{ADVICE[method]}</Text>
-}
-
 export const IdleCapture = () => {
   const { capture_session } = useServices()
   const { method, permission, route, route_refusal, has_external_device } = useStore(capture_session.store)
   const show_error = useShowError()
   const set_method = (value) => capture_session.set_method(value).catch(show_error)
   const output_name = method === 'clap' ? 'Not used' : route?.output.name
+  const notice = route_refusal ? <Notice message={route_refusal} /> : has_external_device && <UncorrectedNotice />
 
   return (
     <>
       <SegmentedControl label='Capture method' options={METHOD_OPTIONS} value={method} on_change={set_method} />
+      {notice}
       <Display style={styles.display}>
         <TickRing><StatusReadout permission={permission} route_refusal={route_refusal} /></TickRing>
         <InputMeter />
@@ -70,7 +67,7 @@ export const IdleCapture = () => {
         <FieldsetRow icon={Mic} label='Input' value={route?.input?.name ?? 'Off'} />
         <FieldsetRow icon={Volume2} label='Output' value={output_name ?? 'Off'} />
       </Fieldset>
-      <Guidance method={method} route_refusal={route_refusal} has_external_device={has_external_device} />
+      {!notice && <Text variant='secondary' color='text_secondary'>{ADVICE[method]}</Text>}
     </>
   )
 }

@@ -62,5 +62,5 @@ export const LevelHistory = ({ duration_sec, is_recording }) => {
 }
 
 const styles = StyleSheet.create({
-  history: { flexGrow: 0.6, minHeight: 40, maxHeight: 140, marginHorizontal: -GLOW_MARGIN }
+  history: { flexGrow: 0.35, minHeight: 32, maxHeight: 140, marginHorizontal: -GLOW_MARGIN, marginBottom: 4 }
 })

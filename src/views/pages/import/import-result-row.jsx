@@ -11,7 +11,7 @@ import { MARGIN } from '#styles/metrics.js'
 import { Icon } from '#views/components/common/icon.jsx'
 import { Text } from '#views/components/common/text.jsx'
 import { useTheme } from '#views/hooks/use-theme.js'
-import { format_channels, format_seconds } from '#views/room-labels.js'
+import { format_channels, format_rt60 } from '#views/room-labels.js'
 
 const describe_result = ({ outcome, file_name, room, warnings, error }) => {
   if (outcome === 'failed') return { icon: TriangleAlert, color: 'error', title: file_name, detail: error.detail }
@@ -19,7 +19,7 @@ const describe_result = ({ outcome, file_name, room, warnings, error }) => {
     return { icon: CopyCheck, color: 'text_secondary', title: file_name, detail: `Already saved as “${room.name}”` }
   }
   const remark = warnings.includes(WARNINGS.truncated) ? 'Shortened to 20 s' : format_channels(room.channels)
-  const detail = `RT60 ${format_seconds(room.rt60Sec)} s · ${remark}`
+  const detail = `RT60 ${format_rt60(room.rt60Sec)} s · ${remark}`
   return { icon: Check, color: 'accent', title: room.name, detail }
 }
 

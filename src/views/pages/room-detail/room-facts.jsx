@@ -4,7 +4,7 @@ import dayjs from 'dayjs'
 
 import { is_starter } from '#core/rooms/starter-rooms.js'
 import { Fieldset, FieldsetRow } from '#views/components/common/fieldset.jsx'
-import { format_channels, format_seconds, SOURCES } from '#views/room-labels.js'
+import { format_channels, SOURCES } from '#views/room-labels.js'
 
 const DATE_LABELS = { tone: 'Captured', clap: 'Captured', import: 'Added' }
 
@@ -12,7 +12,7 @@ export const RoomFacts = ({ room }) => {
   const date_label = DATE_LABELS[room.source]
   return (
     <Fieldset title='Details'>
-      <FieldsetRow label='Length' value={`${format_seconds(room.lengthSec)} s`} />
+      <FieldsetRow label='Length' value={`${room.lengthSec.toFixed(2)} s`} />
       <FieldsetRow label='Sample rate' value={`${room.sampleRate / 1000} kHz`} />
       <FieldsetRow label='Channels' value={format_channels(room.channels)} />
       <FieldsetRow label='Source' value={is_starter(room) ? 'Starter, modelled' : SOURCES[room.source].label} />

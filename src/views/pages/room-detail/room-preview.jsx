@@ -1,6 +1,6 @@
 // A saved room's decay chart and its preview controls. The chart dims what the Length slider removes.
 
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { ROOM_FAILURES } from '#core/rooms/room-failures.js'
@@ -23,7 +23,7 @@ const PreviewControls = ({ room }) => {
   return (
     <Fieldset title='Preview'>
       <PreviewButton metadata={room} read_channels={read_channels} />
-      <View style={{ marginTop: 4, marginBottom: -6 }}>
+      <View style={styles.sliders}>
         <PercentSlider label='Mix' value={mix_percent} on_change={preview_player.set_mix} />
         <PercentSlider
           label='Length' value={length_percent} min={MIN_LENGTH_PERCENT} on_change={preview_player.set_length}
@@ -42,3 +42,7 @@ export const RoomPreview = ({ room, is_audio_missing }) => {
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  sliders: { marginTop: 4, marginBottom: -6 }
+})

@@ -23,22 +23,17 @@ const STARTER_ACTIONS = [{ name: 'activate', label: 'Open' }]
 const USER_ROOM_ACTIONS = [...STARTER_ACTIONS, ...SWIPE_ACTIONS.map(({ name, label }) => ({ name, label }))]
 
 // Unlike Pressable, gesture-handler's button is cancelled when a swipe begins.
-const RowButton = ({ fill, on_press, style, children, ...accessibility_props }) => {
+const RowButton = ({ fill, on_press, style, ...props }) => {
   const theme = useTheme()
   return (
-    <View accessible role='button' style={[style, { backgroundColor: theme[fill] }]} {...accessibility_props}>
-      <RectButton
-        accessible={false}
-        role='none'
-        activeOpacity={1}
-        underlayColor={theme.pressed}
-        rippleColor={theme.pressed}
-        onPress={on_press}
-        style={styles.fill}
-      >
-        {children}
-      </RectButton>
-    </View>
+    <RectButton
+      activeOpacity={1}
+      underlayColor={theme.pressed}
+      rippleColor={theme.pressed}
+      onPress={on_press}
+      style={[style, { backgroundColor: theme[fill] }]}
+      {...props}
+    />
   )
 }
 
@@ -54,7 +49,10 @@ const SwipeableRow = ({ on_action, on_swipe_open, children }) => {
   const render_actions = () => (
     <View aria-hidden={!is_open} style={styles.actions}>
       {SWIPE_ACTIONS.map(({ name, label, icon, fill, color }) => (
-        <RowButton key={name} aria-label={label} fill={fill} on_press={() => run_action(name)} style={styles.action}>
+        <RowButton
+          key={name} accessible accessibilityRole='button' accessibilityLabel={label}
+          fill={fill} on_press={() => run_action(name)} style={styles.action}
+        >
           <View style={styles.action_content}>
             <Icon icon={icon} size={20} color={color} />
             <Text variant='caption' color={color}>{label}</Text>
@@ -84,17 +82,20 @@ export const RoomRow = memo(({ room, height, is_audio_missing, on_action, on_swi
   const theme = useTheme()
   const run_action = (action) => on_action({ action, room })
 
+  // The native button does not forward accessibility actions, so the view around it is the accessible element.
   const row_button = (
-    <RowButton
+    <View
+      accessible
+      role='link'
       aria-label={describe_room({ room, is_audio_missing })}
       accessibilityActions={is_starter(room) ? STARTER_ACTIONS : USER_ROOM_ACTIONS}
       onAccessibilityAction={({ nativeEvent }) => run_action(nativeEvent.actionName)}
-      fill='background'
-      on_press={() => run_action('activate')}
       style={styles.fill}
     >
-      <RoomSummary room={room} is_audio_missing={is_audio_missing} />
-    </RowButton>
+      <RowButton accessible={false} fill='background' on_press={() => run_action('activate')} style={styles.fill}>
+        <RoomSummary room={room} is_audio_missing={is_audio_missing} />
+      </RowButton>
+    </View>
   )
 
   return (

@@ -9,7 +9,7 @@ import { Text } from '#views/components/common/text.jsx'
 import { DecayThumbnail } from '#views/components/room/decay-thumbnail.jsx'
 import { useIsNarrow } from '#views/hooks/use-is-narrow.js'
 import { useIsLargeText } from '#views/hooks/use-theme.js'
-import { format_channels, format_seconds, SOURCES } from '#views/room-labels.js'
+import { describe_rt60, format_channels, format_rt60, SOURCES } from '#views/room-labels.js'
 
 const MISSING_AUDIO = { icon: TriangleAlert, text: 'Audio missing', color: 'error' }
 
@@ -20,8 +20,7 @@ const get_detail = ({ room, is_audio_missing }) => {
 }
 
 export const describe_room = ({ room, is_audio_missing }) =>
-  [room.name, ...get_detail({ room, is_audio_missing }).text.split(' · '), `${format_seconds(room.rt60Sec)} seconds`]
-    .join(', ')
+  [room.name, ...get_detail({ room, is_audio_missing }).text.split(' · '), describe_rt60(room.rt60Sec)].join(', ')
 
 export const RoomSummary = ({ room, is_audio_missing }) => {
   const is_large_text = useIsLargeText()
@@ -29,7 +28,7 @@ export const RoomSummary = ({ room, is_audio_missing }) => {
   const { icon, text, color } = get_detail({ room, is_audio_missing })
   const rt60 = (
     <View style={styles.rt60}>
-      <Text variant={is_narrow || is_large_text ? 'readout_small' : 'readout'}>{format_seconds(room.rt60Sec)}</Text>
+      <Text variant={is_narrow || is_large_text ? 'readout_small' : 'readout'}>{format_rt60(room.rt60Sec)}</Text>
       <Text variant='caption' color='text_secondary'>s</Text>
     </View>
   )
