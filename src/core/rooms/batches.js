@@ -8,11 +8,9 @@ function * call_in_one_step (operation) {
   return operation()
 }
 
-// Calls `operation`, after yielding to the event loop if the current time slice is used up.
-export const run_step = ({ run_task, operation }) => run_task({ steps: call_in_one_step(operation) })
-
+// `process_batch` may be async. Between batches, the event loop runs if the time slice is used up.
 export const process_in_batches = async ({ items, run_task, process_batch }) => {
   for (let start = 0; start < items.length; start += BATCH_SIZE) {
-    await run_step({ run_task, operation: () => process_batch(items.slice(start, start + BATCH_SIZE)) })
+    await run_task({ steps: call_in_one_step(() => process_batch(items.slice(start, start + BATCH_SIZE))) })
   }
 }

@@ -4,10 +4,13 @@
 import { TEMPORARY_SUFFIX, get_temporary_path } from '#core/storage/atomic-write.js'
 import { read_json_object } from '#core/storage/read-json.js'
 
-import { process_in_batches, run_step } from './batches.js'
+import { process_in_batches } from './batches.js'
 import { get_json_path } from './room-files.js'
 import { is_newer_format, is_valid_room } from './room-format.js'
 import { create_index_entry, is_entry_current } from './room-index.js'
+
+// Hermes sorts this many in about 2 ms. Sorting 5,000 in one call takes 20 ms or more.
+const MAX_ROOMS_PER_SORT_STEP = 500
 
 // Groups the listing by room: a map from id to { id, wav_info, json_info }, where either file may be absent.
 const group_listing = async ({ listing, run_task }) => {
@@ -34,6 +37,16 @@ const group_listing = async ({ listing, run_task }) => {
 // `createdAt` is an ISO 8601 time in UTC, so its text order is its time order.
 const compare_newest_first = (first, second) =>
   (first.createdAt < second.createdAt) - (first.createdAt > second.createdAt)
+
+// Quicksort, with one step for each partition.
+function * sort_newest_first (rooms) {
+  yield
+  if (rooms.length <= MAX_ROOMS_PER_SORT_STEP) return rooms.sort(compare_newest_first)
+  const pivot = rooms[Math.floor(rooms.length / 2)].createdAt
+  const newer_rooms = yield * sort_newest_first(rooms.filter((room) => room.createdAt > pivot))
+  const older_rooms = yield * sort_newest_first(rooms.filter((room) => room.createdAt < pivot))
+  return newer_rooms.concat(rooms.filter((room) => room.createdAt === pivot), older_rooms)
+}
 
 export const scan_library = async ({ files, directory, index, run_task }) => {
   const listing = await files.list_directory({ path: directory })
@@ -100,10 +113,9 @@ export const scan_library = async ({ files, directory, index, run_task }) => {
 
   await process_in_batches({ items: Array.from(file_pairs.values()), run_task, process_batch: scan_batch })
   await process_in_batches({
-    items: await run_step({ run_task, operation: index.read_ids }),
+    items: await index.read_ids(),
     run_task,
     process_batch: (ids) => scan.stale_index_ids.push(...ids.filter((id) => !file_pairs.has(id)))
   })
-  await run_step({ run_task, operation: () => scan.rooms.sort(compare_newest_first) })
-  return scan
+  return { ...scan, rooms: await run_task({ steps: sort_newest_first(scan.rooms) }) }
 }
