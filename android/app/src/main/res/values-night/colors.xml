@@ -1,0 +1,3 @@
+<resources>
+  <color name="page_background">#171512</color>
+</resources>

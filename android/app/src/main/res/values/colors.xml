@@ -1,0 +1,3 @@
+<resources>
+  <color name="page_background">#f7f6f2</color>
+</resources>

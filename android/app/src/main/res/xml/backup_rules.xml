@@ -1,0 +1,5 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- Android 9 to 11: the same policy as data_extraction_rules.xml. -->
+<full-backup-content>
+  <include domain="file" path="rooms" requireFlags="deviceToDeviceTransfer" />
+</full-backup-content>
