@@ -33,8 +33,7 @@ const list_directory = async ({ path }) => JSON.parse(await run_read(() => devic
 
 const get_file_info = ({ path }) => run_read(() => device_module.getFileInfo(path))
 
-// Nothing leaves the phone, so no directory goes into an iCloud backup.
-const make_directory = ({ path }) => run_write(() => RNFS.mkdir(path, { NSURLIsExcludedFromBackupKey: true }))
+const make_directory = ({ path }) => run_write(() => RNFS.mkdir(path))
 
 const read_text = ({ path }) => run_read(() =>
   is_apk_asset(path) ? RNFS.readFileAssets(get_asset_name(path), 'utf8') : RNFS.readFile(get_stream_path(path), 'utf8')

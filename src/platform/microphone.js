@@ -26,7 +26,6 @@ const play_samples = ({ context, samples }) => {
   source.buffer = buffer
   source.connect(context.destination)
   source.start()
-  return { stop: () => source.stop() }
 }
 
 export const start_microphone = async ({ start_context, on_close, on_audio, on_error }) => {

@@ -24,14 +24,12 @@ const get_file_types = () => Platform.OS === 'ios'
 
 const create_picked_file = ({ uri, name }) => ({
   name: name ?? 'Imported room',
-  open: async () => ({
-    path: await device_module.openDocument(uri),
-    // Each call ignores a URI that it holds nothing for.
-    release: async () => {
-      await device_module.closeDocument(uri)
-      await releaseSecureAccess([uri])
-    }
-  })
+  open: async () => ({ path: await device_module.openDocument(uri) }),
+  // Each call ignores a URI that it holds nothing for.
+  release: async () => {
+    await device_module.closeDocument(uri)
+    await releaseSecureAccess([uri])
+  }
 })
 
 const pick_audio_files = async () => {

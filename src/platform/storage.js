@@ -1,4 +1,4 @@
-// Key-value storage private to the app. AsyncStorage's default instance excludes itself from iOS backups.
+// Key-value storage private to the app.
 
 import AsyncStorage from '@react-native-async-storage/async-storage'
 
