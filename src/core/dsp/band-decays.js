@@ -51,9 +51,9 @@ const describe_decay = ({ band: { energies, noise_energy }, start, slope_db, is_
 // initial_energy, snr_db, is_fitted } for each band, with the energy and its ratio to the noise taken at segment 0.
 export function * measure_band_decays ({ bands, fit_starts }) {
   const fits = []
-  for (const [index, { energies, noise_energy }] of bands.entries()) {
+  for (const [index, { energies, noise_energy, is_disturbed }] of bands.entries()) {
     const { bin_count, is_bass } = BANDS[index]
-    const fit = fit_decay({ energies: energies.subarray(fit_starts[index]), noise_energy, bin_count })
+    const fit = fit_decay({ energies: energies.subarray(fit_starts[index]), noise_energy, bin_count, is_disturbed })
     const is_usable = fit !== null && fit.start_energy >= noise_energy * (is_bass ? USABLE_BASS_RATIO : USABLE_RATIO)
     fits.push(is_usable ? fit : null)
     yield

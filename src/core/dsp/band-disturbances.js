@@ -10,14 +10,19 @@ import { get_median, list_block_means } from './statistics.js'
 const BLOCK_SEGMENT_COUNT = count_segments(0.043)
 // The first block holds the build-up of the reverb and the ringing of the speaker.
 const FIRST_BLOCK_INDEX = 1
-// A disturbance needs this long to pass the tolerance.
-const ONSET_BLOCK_COUNT = 2
+// A disturbance takes up to this long to pass the tolerance.
+const ONSET_BLOCK_COUNT = 3
+// The expected level follows a dip only in part, since the dip may be a fluctuation.
+const DIP_TRACKING_SHARE = 0.5
+const TOLERANCE_DB = 2
+const TOLERATED_DEVIATIONS = 2.5
+const ALARM_DEVIATIONS = 3
 const NEIGHBOURHOOD_BAND_COUNT = 7
 const ECHO_RISE_DB = 2
 const ECHO_BAND_COUNT = BANDS.length / 2
 
-// The level of a diffuse decay fluctuates less the more bins a band has.
-const get_tolerance_db = ({ bin_count }) => 2.5 + 9 / Math.sqrt(bin_count)
+// The standard deviation of a block's level in a diffuse field.
+const get_deviation_db = ({ bin_count }) => 5.5 / Math.sqrt(bin_count * BLOCK_SEGMENT_COUNT)
 
 const select_neighbourhood = (values, band_index) => {
   const centred_start = band_index - (NEIGHBOURHOOD_BAND_COUNT - 1) / 2
@@ -25,22 +30,26 @@ const select_neighbourhood = (values, band_index) => {
   return values.slice(start, start + NEIGHBOURHOOD_BAND_COUNT)
 }
 
-// The index of the first disturbed block, or Infinity.
-const find_disturbed_block = ({ levels_db, noise_db, tolerance_db, neighbour_changes_db, has_echo }) => {
+// The index of the first disturbed block, or Infinity. This is Page's cumulative sum test: one large excess raises
+// the alarm, and so do several moderate ones in a row.
+const find_disturbed_block = ({ levels_db, noise_db, deviation_db, neighbour_changes_db, has_echo }) => {
+  const tolerance_db = TOLERANCE_DB + TOLERATED_DEVIATIONS * deviation_db
   let expected_db = levels_db[FIRST_BLOCK_INDEX]
   let last_normal_index = FIRST_BLOCK_INDEX
+  let evidence_db = 0
   for (let index = FIRST_BLOCK_INDEX + 1; index < levels_db.length; index++) {
     // A band whose recording has ended counts as steady.
     const change_db = get_median(neighbour_changes_db.map((changes_db) => changes_db[index] ?? 0))
     const allowed_change_db = change_db < 0 ? change_db / LONGEST_RELATIVE_DECAY : Math.min(change_db, ECHO_RISE_DB)
     expected_db = Math.max(noise_db, expected_db + allowed_change_db)
 
-    if (has_echo[index] || levels_db[index] <= expected_db) {
-      expected_db = levels_db[index]
+    const excess_db = levels_db[index] - expected_db
+    if (has_echo[index] || excess_db <= 0) {
+      expected_db += has_echo[index] ? excess_db : excess_db * DIP_TRACKING_SHARE
       last_normal_index = index
-    } else if (levels_db[index] > expected_db + tolerance_db) {
-      return Math.max(last_normal_index + 1, index - ONSET_BLOCK_COUNT)
     }
+    evidence_db = has_echo[index] ? 0 : Math.max(0, evidence_db + excess_db - tolerance_db)
+    if (evidence_db > ALARM_DEVIATIONS * deviation_db) return Math.max(last_normal_index + 1, index - ONSET_BLOCK_COUNT)
   }
   return Infinity
 }
@@ -61,7 +70,7 @@ export function * count_undisturbed_segments ({ band_energies, noise_energies, e
     counts.push(BLOCK_SEGMENT_COUNT * find_disturbed_block({
       levels_db: band_levels_db[index],
       noise_db: get_level_db(noise_energies[index]),
-      tolerance_db: get_tolerance_db(band),
+      deviation_db: get_deviation_db(band),
       neighbour_changes_db: select_neighbourhood(band_changes_db, index),
       has_echo
     }))

@@ -7,13 +7,17 @@ import { get_peak } from './levels.js'
 import { count_segments_above } from './noise-floor.js'
 import { list_block_means } from './statistics.js'
 
-// The fit covers the time to reach the noise floor or to fall 35 dB, and 40 % more.
+// Of the time to reach the noise floor or to fall 35 dB, the fit covers 12 % to 140 %. What comes before is a few
+// separate reflections, which T20 ignores too.
 const FITTED_RANGE_RATIO = db_to_power(-35)
-const FITTED_TIME_FACTOR = +(process.env.TF??1.4)
+const FIT_START_SHARE = 0.12
+const FIT_END_SHARE = 1.4
 const BLOCK_COUNT = 16
 const ITERATION_COUNT = 6
 // Limits the pull of one strong echo.
 const LARGEST_RELATIVE_ERROR = 3
+// How much an undetected start of a disturbance may have raised the last block, as ln(energy): 3 dB.
+const DISTURBANCE_ERROR = Math.LN2
 
 // One step of Fisher scoring: a weighted line through the relative errors corrects ln(energy) and the decay rate.
 const refine_estimate = ({ blocks, noise_energy, estimate: { energy, rate } }) => {
@@ -41,12 +45,13 @@ const refine_estimate = ({ blocks, noise_energy, estimate: { energy, rate } }) =
 }
 
 // Returns { slope_db, variance, start_energy }, where variance is that of ln(slope_db), or null if nothing decays.
-export const fit_decay = ({ energies, noise_energy, bin_count }) => {
+export const fit_decay = ({ energies, noise_energy, bin_count, is_disturbed }) => {
   const end_energy = Math.max(noise_energy, get_peak(energies) * FITTED_RANGE_RATIO)
   const decay_count = count_segments_above(energies, noise_energy + end_energy)
   if (decay_count < 2) return null
 
-  const fitted_energies = energies.subarray(0, Math.ceil(decay_count * FITTED_TIME_FACTOR) + 1)
+  const end = Math.ceil(decay_count * FIT_END_SHARE) + 1
+  const fitted_energies = energies.subarray(Math.floor(decay_count * FIT_START_SHARE), end)
   const block_size = Math.ceil(fitted_energies.length / BLOCK_COUNT)
   const blocks = list_block_means(fitted_energies, block_size)
 
@@ -57,7 +62,9 @@ export const fit_decay = ({ energies, noise_energy, bin_count }) => {
   }
 
   const { energy, rate, information } = estimate
-  const variance = 1 / (information * bin_count * block_size * rate ** 2)
+  const ends_in_disturbance = is_disturbed && end >= energies.length
+  const disturbance_variance = ends_in_disturbance ? (DISTURBANCE_ERROR / blocks.length) ** 2 : 0
+  const variance = (1 / (information * bin_count * block_size) + disturbance_variance) / rate ** 2
   if (!(rate > 0 && variance > 0 && Number.isFinite(variance * energy))) return null
   return { slope_db: power_to_db(Math.E) * rate / block_size, variance, start_energy: energy }
 }

@@ -36,14 +36,17 @@ const count_kept_segments = ({ band: { energies, clear_count }, decay: { slope_d
 }
 
 export const plan_continued_band = ({ band, decay, is_bass, fit_start, ringing_limits, power_gain }) => {
-  const { energies, noise_energy } = band
+  const { energies, noise_energy, is_disturbed } = band
   const { slope_db, initial_energy } = decay
   const kept_count = count_kept_segments({ band, decay, is_bass })
 
   const matched_start = Math.max(fit_start, kept_count - Math.ceil(MATCHED_DECAY_DB / slope_db))
   const matched_energies = energies.subarray(matched_start, kept_count)
-  const end_energy = match_initial_energy({ energies: matched_energies, noise_energy, slope_db }) *
+  const matched_energy = match_initial_energy({ energies: matched_energies, noise_energy, slope_db }) *
     db_to_power(-slope_db * matched_energies.length)
+  // The last segments before a disturbance may already hold some of it.
+  const highest_energy = is_disturbed ? initial_energy * db_to_power(-slope_db * kept_count) : Infinity
+  const end_energy = Math.min(matched_energy, highest_energy)
   const fallen_db = end_energy > 0 ? Math.max(0, power_to_db(initial_energy / end_energy)) : Infinity
   const continued_count = Math.max(0, Math.ceil((FINAL_DECAY_DB - fallen_db) / slope_db))
 
