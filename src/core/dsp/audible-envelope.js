@@ -14,8 +14,8 @@ const RINGING_FRAME_COUNT = 4800
 const SECTIONS = [...design_low_pass({ cutoff_hz: 16000, order: 8 }), ...design_high_pass({ cutoff_hz: 40, order: 8 })]
 const ENERGY_GAIN = SECTIONS.reduce((gain, { b0 }) => gain * b0 * b0, 1)
 
-// The eight sections are unrolled so that a sample is read once and never written, which is more than twice as fast as
-// create_filter. With b0 factored out, the numerators are (1, 2, 1) for the low-pass and (1, -2, 1) for the high-pass.
+// The eight sections are unrolled so that a sample is read once and never written; create_filter would take four
+// passes. With b0 factored out, the numerators are (1, 2, 1) for the low-pass and (1, -2, 1) for the high-pass.
 // Section n has the output yn and the state s1_n, s2_n.
 const measure_blocks = ({ samples, envelope, block_frame_count, state }) => {
   const [a1_1, a1_2, a1_3, a1_4, a1_5, a1_6, a1_7, a1_8] = SECTIONS.map(({ a1 }) => a1)
