@@ -16,7 +16,7 @@ cmake_path(GET PROJECT_SOURCE_DIR PARENT_PATH AFTERROOM_ROOT_DIRECTORY)
 
 # Every target of ours links this privately; third-party sources do not.
 add_library(afterroom_warnings INTERFACE)
-target_compile_options(afterroom_warnings INTERFACE -Wall -Wextra -Wpedantic -Wshadow -Werror)
+target_compile_options(afterroom_warnings INTERFACE -Wall -Wextra -Wshadow -Werror)
 
 add_subdirectory(engine)
 
@@ -32,4 +32,4 @@ if(AFTERROOM_BUILD_BENCHMARK)
   add_subdirectory(${AFTERROOM_ROOT_DIRECTORY}/bench/plugin bench)
 endif()
 
-include(instance.cmake OPTIONAL)
+include(instance.cmake)

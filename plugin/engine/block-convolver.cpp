@@ -3,17 +3,12 @@
 #include <algorithm>
 
 namespace afterroom {
-namespace {
-
-constexpr std::size_t PRODUCT_STEP_BIN_COUNT = 256;
-
-}  // namespace
 
 BlockConvolver::BlockConvolver(const LevelLayout& layout, const ImpulseTaps& taps, const Fft& fft)
     : block_size_(layout.block_size),
       fft_(fft),
       scratch_(2 * block_size_),
-      sum_(block_size_ / LANE_COUNT),
+      sum_(block_size_),
       windows_(layout, taps, fft, scratch_),
       input_spectra_(layout.window_count, block_size_) {
   for (std::size_t index = 0; index < layout.window_count; ++index) inputs_.push_back(input_spectra_[index]);
@@ -30,38 +25,34 @@ void BlockConvolver::transform_input(StepRunner& runner) {
 }
 
 void BlockConvolver::begin_output(const OutputPlan& plan, const LengthChange& length_change) {
-  plan_ = plan;
+  output_frame_ = plan.first_frame;
   length_change_ = length_change.get_for_block(plan.first_frame);
   windows_.select_lengths(length_change_);
+  if (length_change_.is_fading()) {
+    previous_length_job_ = sum_.begin_job(plan, inputs_, windows_.get_previous(), length_change_.previous_kept_count);
+  }
+  current_length_job_ = sum_.begin_job(plan, inputs_, windows_.get_current(), length_change_.kept_count);
 }
 
 void BlockConvolver::compute_output(StepRunner& runner, float* block) {
   windows_.transform_faded_windows(runner, scratch_);
-  convolve(runner, windows_.get_current(), block);
-  if (!length_change_.is_fading()) return;
+  if (!length_change_.is_fading()) return convolve(runner, current_length_job_, block);
 
-  convolve(runner, windows_.get_previous(), scratch_.data());
-  runner.run_stage(1, COPY_STEP_COST, [&](std::size_t) {
-    length_change_.fade.apply(plan_.first_frame, block_size_, scratch_.data(), block);
-  });
+  convolve(runner, previous_length_job_, scratch_.data());
+  convolve(runner, current_length_job_, block);
+  runner.run_stage(1, COPY_STEP_COST,
+                   [&](std::size_t) { length_change_.fade.apply(output_frame_, block_size_, scratch_.data(), block); });
 }
 
-void BlockConvolver::convolve(StepRunner& runner, SpectrumList windows, float* block) {
-  const std::size_t product_count = std::min(plan_.input_count, windows.size() - plan_.first_window);
-  const std::size_t step_size = std::min(PRODUCT_STEP_BIN_COUNT, block_size_);
-  const std::size_t step_count = std::max<std::size_t>(1, block_size_ / PRODUCT_STEP_BIN_COUNT);
-  if (product_count == 0) {
-    runner.run_stage(step_count, PRODUCT_STEP_COST,
-                     [&](std::size_t step_index) { std::fill_n(block + step_index * step_size, step_size, 0.0f); });
-    return;
-  }
+void BlockConvolver::reset() {
+  windows_.reset();
+  sum_.reset();
+}
 
-  runner.run_stage(step_count, product_count * PRODUCT_STEP_COST, [&](std::size_t step_index) {
-    sum_products(SpectrumList(inputs_).first(product_count), windows.subspan(plan_.first_window, product_count),
-                 step_index * step_size, step_size, sum_.data());
-  });
+void BlockConvolver::convolve(StepRunner& runner, const ProductSum::Job& job, float* block) {
+  ComplexVector* spectrum = sum_.run_job(runner, job);
   runner.run_stage(fft_.get_step_count(), FFT_STEP_COST,
-                   [&](std::size_t step_index) { fft_.invert_spectrum(step_index, sum_.data(), block); });
+                   [&](std::size_t step_index) { fft_.invert_spectrum(step_index, spectrum, block); });
 }
 
 }  // namespace afterroom

@@ -7,16 +7,9 @@
 #include <vector>
 
 #include "engine/impulse-windows.hpp"
+#include "engine/product-sum.hpp"
 
 namespace afterroom {
-
-struct OutputPlan {
-  std::size_t first_frame = 0;
-  // The newest input block is multiplied by this window, the block before it by the next window, and so on.
-  std::size_t first_window = 0;
-  // How many of the newest input blocks count. Older ones belong to a larger level, or precede a reset.
-  std::size_t input_count = 0;
-};
 
 class BlockConvolver {
  public:
@@ -30,22 +23,24 @@ class BlockConvolver {
   void begin_output(const OutputPlan& plan, const LengthChange& length_change);
   void compute_output(StepRunner& runner, float* block);
 
-  void reset() { windows_.reset(); }
+  void reset();
 
  private:
-  void convolve(StepRunner& runner, SpectrumList windows, float* block);
+  void convolve(StepRunner& runner, const ProductSum::Job& job, float* block);
 
   std::size_t block_size_;
   const Fft& fft_;
   std::vector<float> scratch_;
-  std::vector<ComplexVector> sum_;
+  ProductSum sum_;
   ImpulseWindows windows_;
   SpectrumArray input_spectra_;
   // Newest first.
   std::vector<ComplexVector*> inputs_;
 
   const float* input_block_ = nullptr;
-  OutputPlan plan_;
+  std::size_t output_frame_ = 0;
+  ProductSum::Job previous_length_job_;
+  ProductSum::Job current_length_job_;
   LengthChange length_change_;
 };
 

@@ -24,6 +24,7 @@ ChannelConvolver::ChannelConvolver(const ImpulseTaps& taps, std::span<const Leve
       head_levels_.emplace_back(layouts[index], taps, ffts[index]);
     }
   }
+  next_level_indexes_.resize(head_levels_.size());
 }
 
 void ChannelConvolver::process(const float* input, float* output, std::size_t frame_count, float length_percent) {
@@ -42,6 +43,7 @@ void ChannelConvolver::process(const float* input, float* output, std::size_t fr
 void ChannelConvolver::reset() {
   frame_ = 0;
   for (TailLevel& level : tail_levels_) level.reset();
+  for (HeadLevel& level : head_levels_) level.reset();
 }
 
 // A change starts with the largest level's next output block: the first frame that no level has begun to compute.
@@ -64,6 +66,15 @@ void ChannelConvolver::render_levels(const Chunk& chunk) {
   render_head(0, chunk, larger_level ? larger_level->get_input_end(chunk.first_frame) : 0);
 }
 
+// A level that gets its blocks in parts costs more than it saves, so the choice is the largest level whose blocks
+// divide the chunk. Any choice gives the same output.
+std::size_t ChannelConvolver::choose_next_level(std::size_t level_index, std::size_t frame_count) const {
+  std::size_t index = level_index + 1;
+  while (index + 1 < head_levels_.size() && get_block_offset(frame_count, head_levels_[index].get_block_size()) != 0)
+    ++index;
+  return index;
+}
+
 void ChannelConvolver::render_head(std::size_t level_index, const Chunk& chunk, std::size_t first_input_frame) {
   if (level_index == head_levels_.size()) return direct_level_.render(chunk, length_change_);
 
@@ -74,7 +85,11 @@ void ChannelConvolver::render_head(std::size_t level_index, const Chunk& chunk, 
     const std::size_t count = std::min(chunk.frame_count - offset, count_frames_to_block_end(frame, block_size));
     const Chunk slice = chunk.get_slice(offset, count);
     level.render(slice, first_input_frame, length_change_);
-    if (count < block_size) render_head(level_index + 1, slice, frame - get_block_offset(frame, block_size));
+    if (count < block_size) {
+      const std::size_t block_offset = get_block_offset(frame, block_size);
+      if (block_offset == 0) next_level_indexes_[level_index] = choose_next_level(level_index, count);
+      render_head(next_level_indexes_[level_index], slice, frame - block_offset);
+    }
     offset += count;
   }
 }

@@ -27,6 +27,7 @@ class ChannelConvolver {
  private:
   void latch_length(float length_percent);
   void render_levels(const Chunk& chunk);
+  std::size_t choose_next_level(std::size_t level_index, std::size_t frame_count) const;
   void render_head(std::size_t level_index, const Chunk& chunk, std::size_t first_input_frame);
 
   ImpulseTaps taps_;
@@ -40,6 +41,8 @@ class ChannelConvolver {
 
   std::size_t frame_ = 0;
   LengthChange length_change_;
+  // For each head level, the level that completes its current block. One past the last means the direct level.
+  std::vector<std::size_t> next_level_indexes_;
 };
 
 }  // namespace afterroom

@@ -13,6 +13,8 @@ namespace {
 constexpr std::size_t LEAF_VECTOR_COUNT = 256;
 // The work of one leaf, so that all steps take about the same time.
 constexpr std::size_t STEP_BUTTERFLY_COUNT = 256;
+// The split into lanes is the pass that waits for uncached memory.
+constexpr std::size_t LANE_STEP_BUTTERFLY_COUNT = 64;
 
 // The angle of c in each lane's modulus x^n - c.
 using LaneAngles = std::array<double, LANE_COUNT>;
@@ -89,10 +91,11 @@ Fft::Fft(std::size_t bin_count) : vector_count_(bin_count / LANE_COUNT), twiddle
 }
 
 void Fft::add_pass(const Step& pass) {
-  for (std::size_t first = 0; first < pass.butterfly_count; first += STEP_BUTTERFLY_COUNT) {
+  const std::size_t step_size = pass.kind == StepKind::lanes ? LANE_STEP_BUTTERFLY_COUNT : STEP_BUTTERFLY_COUNT;
+  for (std::size_t first = 0; first < pass.butterfly_count; first += step_size) {
     Step& step = steps_.emplace_back(pass);
     step.first_vector += first;
-    step.butterfly_count = std::min(STEP_BUTTERFLY_COUNT, pass.butterfly_count);
+    step.butterfly_count = std::min(step_size, pass.butterfly_count);
   }
 }
 

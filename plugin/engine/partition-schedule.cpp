@@ -1,63 +1,66 @@
 #include "engine/partition-schedule.hpp"
 
 #include <algorithm>
-#include <bit>
+#include <array>
 #include <limits>
-#ifdef TUNE
-#include <cstdlib>
-#include <sstream>
-#endif
 
 namespace afterroom {
 namespace {
 
-// A level's two transforms take about as long as this many products, so beyond it a larger block is cheaper.
-constexpr std::size_t MAX_WINDOW_COUNT = 16;
-// The same balance, for the ratio between the block sizes of neighbouring levels.
-constexpr std::size_t MAX_SIZE_RATIO = 16;
-constexpr std::size_t MIN_SIZE_RATIO = 4;
+struct TailSchedule {
+  std::size_t max_tap_count;
+  // 0 for no level.
+  std::array<std::size_t, 2> block_sizes;
+};
+
+// The fastest measured for each length. A level's two transforms take as long as about 16 products, so a larger block
+// or a further level pays once it saves that many.
+constexpr std::array TAIL_SCHEDULES{
+    TailSchedule{16'384, {}},
+    TailSchedule{50'000, {4096}},
+    TailSchedule{150'000, {8192}},
+    TailSchedule{450'000, {16384}},
+    TailSchedule{700'000, {4096, 32768}},
+    TailSchedule{1'500'000, {8192, 65536}},
+    TailSchedule{std::numeric_limits<std::size_t>::max(), {8192, 131072}},
+};
+
 // A tail level spreads its work over at least this fraction of its block. More delay lowers the peak load, but leaves
 // more products to the next smaller level.
 constexpr std::size_t DELAY_DIVISOR = 4;
 
-// Smallest first.
-std::vector<std::size_t> choose_block_sizes(std::size_t tap_count) {
-#ifdef TUNE
-  if (getenv("SIZES")) {
-    std::vector<std::size_t> r;
-    std::stringstream s(getenv("SIZES"));
-    for (std::size_t v; s >> v;) r.push_back(v);
-    return r;
-  }
-#endif
-  std::vector<std::size_t> sizes{DIRECT_BLOCK_SIZE, HEAD_BLOCK_SIZE};
-  const std::size_t largest_size = std::bit_ceil(tap_count / MAX_WINDOW_COUNT);
-  const std::size_t ratio = largest_size / HEAD_BLOCK_SIZE;
-  if (ratio > MAX_SIZE_RATIO) sizes.push_back(HEAD_BLOCK_SIZE << std::countr_zero(ratio) / 2);
-  if (ratio >= MIN_SIZE_RATIO) sizes.push_back(largest_size);
-  return sizes;
+const TailSchedule& find_tail_schedule(std::size_t tap_count) {
+  return *std::find_if(TAIL_SCHEDULES.begin(), TAIL_SCHEDULES.end(),
+                       [=](const TailSchedule& schedule) { return tap_count <= schedule.max_tap_count; });
+}
+
+LevelLayout create_layout(std::size_t block_size, std::size_t delay, std::size_t tap_count) {
+  // A head level's first window belongs to the block that is being played; a tail level's to the block before.
+  const std::ptrdiff_t first_tap = delay == 0 ? -block_size : delay;
+  LevelLayout layout{block_size, delay, first_tap, std::numeric_limits<std::size_t>::max()};
+  layout.window_count = count_windows_before(layout, tap_count);
+  return layout;
 }
 
 }  // namespace
 
 std::vector<LevelLayout> plan_levels(std::size_t tap_count) {
   std::vector<LevelLayout> levels;
-  for (const std::size_t block_size : choose_block_sizes(tap_count)) {
-    LevelLayout level{block_size, 0, -static_cast<std::ptrdiff_t>(block_size), std::numeric_limits<std::size_t>::max()};
-    if (!levels.empty()) {
-      LevelLayout& smaller = levels.front();
-      if (block_size > HEAD_BLOCK_SIZE) {
-        // A whole number of the smaller level's blocks, so that the two levels' output blocks share their boundaries.
-        level.delay = smaller.delay + std::max(smaller.block_size, block_size / DELAY_DIVISOR);
-        level.first_tap = level.delay;
-      }
-      // The smaller level's last window ends with this level's first whole block of past input.
-      smaller.window_count = count_windows_before(smaller, level.delay + block_size - smaller.block_size);
-    }
-    level.window_count = count_windows_before(level, tap_count);
-    levels.insert(levels.begin(), level);
+  for (std::size_t block_size = DIRECT_BLOCK_SIZE; block_size < HEAD_BLOCK_SIZE; block_size *= 2) {
+    levels.push_back(create_layout(block_size, 0, std::min(tap_count, HEAD_BLOCK_SIZE - block_size)));
   }
-  return levels;
+  levels.push_back(create_layout(HEAD_BLOCK_SIZE, 0, tap_count));
+
+  for (const std::size_t block_size : find_tail_schedule(tap_count).block_sizes) {
+    if (block_size == 0) break;
+    LevelLayout& smaller = levels.back();
+    // The delays differ by whole blocks of the smaller level, so that the two levels' output blocks share boundaries.
+    const std::size_t delay = smaller.delay + std::max(smaller.block_size, block_size / DELAY_DIVISOR);
+    // The smaller level needs windows only for the input that this level has not yet taken over.
+    smaller.window_count = count_windows_before(smaller, delay + block_size - smaller.block_size);
+    levels.push_back(create_layout(block_size, delay, tap_count));
+  }
+  return {levels.rbegin(), levels.rend()};
 }
 
 std::size_t count_windows_before(const LevelLayout& layout, std::ptrdiff_t tap_count) {

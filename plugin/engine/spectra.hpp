@@ -1,4 +1,4 @@
-// Storage for spectra, and the sum of their products, which is convolution in the frequency domain.
+// Storage for spectra of one size.
 
 #pragma once
 
@@ -30,10 +30,5 @@ class SpectrumArray {
 };
 
 using SpectrumList = std::span<ComplexVector* const>;
-
-// Sets bin_count bins of `sum`, from first_bin on, to the sum of inputs[i] * windows[i]. The lists are equally long;
-// first_bin and bin_count are multiples of 16.
-void sum_products(SpectrumList inputs, SpectrumList windows, std::size_t first_bin, std::size_t bin_count,
-                  ComplexVector* sum);
 
 }  // namespace afterroom

@@ -40,7 +40,7 @@ class StepRunner {
 
 // Relative times of the steps. They only even out the load: any positive values give the same output.
 inline constexpr std::size_t FFT_STEP_COST = 8;
-inline constexpr std::size_t PRODUCT_STEP_COST = 1;
+inline constexpr std::size_t PRODUCT_STEP_COST = 2;
 inline constexpr std::size_t COPY_STEP_COST = 4;
 
 }  // namespace afterroom

@@ -1,6 +1,19 @@
 #include "engine/tail-level.hpp"
 
+#include <algorithm>
+
 namespace afterroom {
+namespace {
+
+// Of the first frame_count frames of a job, those in which it works. It pauses at the start of each head block, where
+// the head levels do most of their work.
+std::size_t count_working_frames(std::size_t frame_count) {
+  constexpr std::size_t PAUSE_FRAME_COUNT = 128;
+  const std::size_t last_block_pause = std::min(frame_count % HEAD_BLOCK_SIZE, PAUSE_FRAME_COUNT);
+  return frame_count - frame_count / HEAD_BLOCK_SIZE * PAUSE_FRAME_COUNT - last_block_pause;
+}
+
+}  // namespace
 
 TailLevel::TailLevel(const LevelLayout& layout, const ImpulseTaps& taps, const Fft& fft)
     : layout_(layout), convolver_(layout, taps, fft), output_(2 * layout.block_size) {}
@@ -22,7 +35,8 @@ void TailLevel::render(const Chunk& chunk, SampleRing& input, const TailLevel* l
     run_job(0, output_block);
   }
   if (offset < layout_.delay) {
-    run_job(runner_.get_total_cost() * (offset + chunk.frame_count) / layout_.delay, output_block);
+    const std::size_t working_count = count_working_frames(offset + chunk.frame_count);
+    run_job(runner_.get_total_cost() * working_count / count_working_frames(layout_.delay), output_block);
   }
   if (chunk.first_frame >= block_size + layout_.delay) {
     chunk.add_to_output(output_.get_samples(chunk.first_frame - layout_.delay));
