@@ -12,14 +12,38 @@ namespace {
 constexpr std::size_t MAX_CHANNEL_COUNT = 2;
 constexpr std::size_t CHUNK_FRAME_COUNT = 1024;
 
+// ma_decoder_init_memory() in miniaudio 0.11.21 frees an invalid pointer for some damaged headers, so the decoder
+// reads through these callbacks instead.
+struct ByteReader {
+  std::string_view bytes;
+  std::size_t offset = 0;
+};
+
+ma_result read_bytes(ma_decoder* decoder, void* destination, std::size_t byte_count, std::size_t* read_count) {
+  auto& reader = *static_cast<ByteReader*>(decoder->pUserData);
+  *read_count = reader.bytes.copy(static_cast<char*>(destination), byte_count, reader.offset);
+  reader.offset += *read_count;
+  return *read_count > 0 ? MA_SUCCESS : MA_AT_END;
+}
+
+ma_result seek_bytes(ma_decoder* decoder, ma_int64 distance, ma_seek_origin origin) {
+  auto& reader = *static_cast<ByteReader*>(decoder->pUserData);
+  const auto size = static_cast<ma_int64>(reader.bytes.size());
+  if (origin == ma_seek_origin_current) distance += static_cast<ma_int64>(reader.offset);
+  if (origin == ma_seek_origin_end) distance += size;
+  reader.offset = static_cast<std::size_t>(std::clamp<ma_int64>(distance, 0, size));
+  return MA_SUCCESS;
+}
+
 }  // namespace
 
 std::optional<Audio> decode_wav(std::string_view bytes) {
   // A channel count and a sample rate of 0 keep those of the file.
   ma_decoder_config config = ma_decoder_config_init(ma_format_f32, 0, 0);
   config.encodingFormat = ma_encoding_format_wav;
+  ByteReader reader = {bytes};
   ma_decoder decoder;
-  if (ma_decoder_init_memory(bytes.data(), bytes.size(), &config, &decoder) != MA_SUCCESS) return std::nullopt;
+  if (ma_decoder_init(read_bytes, seek_bytes, &reader, &config, &decoder) != MA_SUCCESS) return std::nullopt;
   const std::unique_ptr<ma_decoder, ma_result (*)(ma_decoder*)> decoder_guard(&decoder, ma_decoder_uninit);
 
   ma_uint32 channel_count = 0;

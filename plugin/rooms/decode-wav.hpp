@@ -16,7 +16,7 @@ struct Audio {
   std::size_t get_frame_count() const { return channels.front().size(); }
 };
 
-// Returns nullopt unless `bytes` is an uncompressed mono or stereo WAV. A truncated file yields the frames present.
+// Returns nullopt unless `bytes` is a mono or stereo WAV. A truncated file yields the frames present.
 std::optional<Audio> decode_wav(std::string_view bytes);
 
 }  // namespace afterroom

@@ -49,6 +49,18 @@ TEST_CASE("a gain that would overload the host is refused") {
   CHECK_FALSE(load_test_room({.fields = {{"wetGain", "1e9"}}}));
 }
 
+TEST_CASE("a WAV with any one header byte changed is refused or playable") {
+  const std::string json = TestRoom().encode_json();
+  for (std::size_t index = 0; index < 44; ++index) {
+    std::string wav = TestRoom().encode_wav();
+    for (int value = 0; value < 256; ++value) {
+      wav[index] = static_cast<char>(value);
+      const auto loaded = load_room({json, wav});
+      REQUIRE_MESSAGE((!loaded || is_playable(loaded->impulse)), "byte ", index, " = ", value);
+    }
+  }
+}
+
 TEST_CASE("mutated room files are refused or playable") {
   const std::string json = TestRoom().encode_json();
   const std::string wav = TestRoom().encode_wav();
