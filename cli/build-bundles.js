@@ -21,7 +21,7 @@ const build_bundle = ({ platform }) => {
   run_program({
     program: process.execPath,
     args: [
-      'node_modules/react-native/cli.js', 'bundle',
+      'node_modules/react-native/cli.js', 'bundle', '--reset-cache',
       '--platform', platform, '--entry-file', 'index.js', '--dev', 'false', '--minify', 'false',
       '--bundle-output', bundle_path, '--sourcemap-output', source_map_path, '--assets-dest', output_directory
     ]
