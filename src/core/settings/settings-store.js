@@ -56,7 +56,8 @@ export const create_settings_store = ({ storage, files, directories, notify_room
     Object.assign(changed_settings, changes)
     store.setState(changes)
     try {
-      await enqueue_write(() => write_settings().then(sync_appearance))
+      await enqueue_write(write_settings)
+      if (changes.theme || changes.accent) await enqueue_write(sync_appearance)
     } catch (cause) {
       const detail = 'It applies until you close Afterroom. Choose it again to keep it.'
       throw create_storage_error({ message: 'The setting couldn’t be saved', detail, cause })
