@@ -3,7 +3,9 @@
 
 const resolve_worklets = require('react-native-worklets/jest/resolver')
 
-const select_entry_point = (manifest) =>
-  manifest.name === 'react-native-gesture-handler' ? { ...manifest, main: manifest['react-native'] } : manifest
+const select_source_entry = (manifest) => ({ ...manifest, main: manifest['react-native'] })
 
-module.exports = (request, options) => resolve_worklets(request, { ...options, packageFilter: select_entry_point })
+module.exports = (request, options) => {
+  const packageFilter = request.startsWith('react-native-gesture-handler') ? select_source_entry : options.packageFilter
+  return resolve_worklets(request, { ...options, packageFilter })
+}
