@@ -35,10 +35,10 @@ const show_shortened_preview = async (app) => {
   await app.page.getByRole('slider', { name: 'Length' }).click({ position: { x: 204, y: 22 } })
 }
 
-// Every duration is formatted with toFixed, so the next render throws.
+// The help page calls findLast, so it throws without it.
 const show_unexpected_error = async (app) => {
-  await app.page.evaluate(() => Reflect.deleteProperty(Number.prototype, 'toFixed'))
-  await app.open_room('Church')
+  await app.page.evaluate(() => Reflect.deleteProperty(Array.prototype, 'findLast'))
+  await open_settings_page('Host plug-in help')(app)
 }
 
 export const LIBRARY_STATES = {

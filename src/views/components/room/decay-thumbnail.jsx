@@ -19,9 +19,10 @@ const INSET_Y = 6
 const get_x = (time_sec) => INSET_X + PLOT_WIDTH * Math.sqrt(time_sec / AXIS_SEC)
 const get_y = (level_db) => INSET_Y + PLOT_HEIGHT * level_db / CHART_FLOOR_DB
 
-// `paths` has the form that get_curve_paths returns.
-export const CurveThumbnail = ({ paths }) => {
+export const DecayThumbnail = ({ room }) => {
   const theme = useTheme()
+  const points = get_visible_points({ curve_db: room.decayCurveL, length_sec: room.lengthSec })
+  const paths = get_curve_paths({ points, get_x, get_y })
   return (
     <Display has_scan_lines={false} style={styles.thumbnail}>
       <Canvas>
@@ -30,11 +31,6 @@ export const CurveThumbnail = ({ paths }) => {
       </Canvas>
     </Display>
   )
-}
-
-export const DecayThumbnail = ({ room }) => {
-  const points = get_visible_points({ curve_db: room.decayCurveL, length_sec: room.lengthSec })
-  return <CurveThumbnail paths={get_curve_paths({ points, get_x, get_y })} />
 }
 
 const styles = StyleSheet.create({

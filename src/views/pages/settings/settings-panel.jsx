@@ -63,7 +63,7 @@ export const SettingsPanel = ({ on_close }) => {
       contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, MARGIN) }]}
     >
       <View style={styles.header}>
-        <AppMark />
+        <AppMark size={48} />
         <View style={styles.fill}>
           <Text variant='wordmark'>Afterroom</Text>
           <Text role='heading' variant='row_detail' color='text_secondary'>Settings</Text>
