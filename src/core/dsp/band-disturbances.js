@@ -58,7 +58,8 @@ const find_disturbed_block = ({ levels_db, noise_db, deviation_db, neighbour_cha
 // first `echo_segment_count` segments.
 export function * count_undisturbed_segments ({ band_energies, noise_energies, echo_segment_count }) {
   const get_level_db = (energy) => power_to_db(energy + Number.MIN_VALUE)
-  const band_levels_db = band_energies.map((energies) => list_block_means(energies, BLOCK_SEGMENT_COUNT).map(get_level_db))
+  const band_levels_db = band_energies
+    .map((energies) => list_block_means(energies, BLOCK_SEGMENT_COUNT).map(get_level_db))
   const band_changes_db = band_levels_db.map((levels_db) =>
     levels_db.map((level_db, index) => index > 0 ? level_db - levels_db[index - 1] : 0))
   const has_echo = band_changes_db[0].map((_, index) => index * BLOCK_SEGMENT_COUNT < echo_segment_count &&

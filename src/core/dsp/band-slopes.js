@@ -1,7 +1,7 @@
 // Turns the separate fits of the bands into one slope for every band. A narrow band of a short or noisy decay holds
 // few independent values, so its own fit is uncertain, while a room's decay changes only gradually with frequency.
 
-import { BANDS, LONGEST_RELATIVE_DECAY, select_bands } from './bands.js'
+import { BANDS, count_segments, LONGEST_RELATIVE_DECAY, select_bands } from './bands.js'
 import { get_median, get_sum } from './statistics.js'
 
 // The prior: ln(slope) rises by 0.09 ± 0.05 per octave, and departs from that line with the square of the distance
@@ -12,12 +12,16 @@ const CURVATURE_DEVIATION = 0.025
 const BAND_DEVIATION = 0.03
 const REFERENCE_RANGE = { low_hz: 500, high_hz: 1300 }
 
+// Air absorbs about 10 dB/s at 4 kHz, rising with the square of the frequency, which no line in octaves follows.
+const get_air_slope_db = (frequency_hz) => 10 * (frequency_hz / 4000) ** 2 / count_segments(1)
+
 // The value at `centre_hz` of a weighted regression of ln(slope) on octaves, with the typical trend as its prior.
 const predict_slope = ({ fits, centre_hz }) => {
   const points = fits.flatMap((fit, index) => {
     if (!fit) return []
     const octaves = Math.log2(BANDS[index].centre_hz / centre_hz)
-    const variance = fit.variance + BAND_DEVIATION ** 2 + (CURVATURE_DEVIATION * octaves ** 2) ** 2
+    const air_share = (get_air_slope_db(BANDS[index].centre_hz) - get_air_slope_db(centre_hz)) / fit.slope_db
+    const variance = fit.variance + BAND_DEVIATION ** 2 + (CURVATURE_DEVIATION * octaves ** 2) ** 2 + air_share ** 2
     return { octaves, log_slope: Math.log(fit.slope_db), weight: 1 / variance }
   })
   const sum_weighted = (get_term) => get_sum(points.map((point) => point.weight * get_term(point)))

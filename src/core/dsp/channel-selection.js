@@ -49,6 +49,6 @@ export const select_channel_indices = ({ channels, peak_index }) => {
   const [better, worse] = channels
     .map((samples, index) => describe_channel({ samples, index, peak_index }))
     .sort((first, second) => second.has_response - first.has_response || second.energy - first.energy)
-  const is_stereo = worse.has_response && worse.energy > better.energy * CROSSTALK_RATIO && !is_scaled_copy(better, worse)
-  return is_stereo ? [0, 1] : [better.index]
+  const is_connected = worse.has_response && worse.energy > better.energy * CROSSTALK_RATIO
+  return is_connected && !is_scaled_copy(better, worse) ? [0, 1] : [better.index]
 }

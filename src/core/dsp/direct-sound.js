@@ -66,11 +66,13 @@ export const measure_prominence_db = ({ samples, peak_index }) => {
   return peak === 0 ? 0 : power_to_db(peak ** 2 / measure_background_power({ samples, peak_index }))
 }
 
-// Silences trimmed `channels` in place until `duration_ms` after the direct peak, then fades them in.
+// Silences trimmed `channels` in place until `duration_ms` after the direct peak, then fades them in. Returns the
+// number of silent frames.
 export const remove_direct_sound = ({ channels, duration_ms }) => {
   const silent_frame_count = PRE_PEAK_FRAME_COUNT + duration_ms * FRAMES_PER_MS
   for (const samples of channels) {
     samples.fill(0, 0, silent_frame_count)
     apply_fade_in({ samples: samples.subarray(silent_frame_count), frame_count: FADE_FRAME_COUNT })
   }
+  return silent_frame_count
 }

@@ -25,7 +25,8 @@ export const correct_noise_floor = ({ energies, reference_energy }) => {
   const quarter_count = Math.floor(energies.length / 4)
   if (quarter_count < MINIMUM_PLATEAU_SEGMENT_COUNT) return reference_energy
 
-  const levels = [2, 3].map((index) => get_median(energies.subarray(index * quarter_count, (index + 1) * quarter_count)))
+  const levels = [energies.subarray(-2 * quarter_count, -quarter_count), energies.subarray(-quarter_count)]
+    .map(get_median)
   const plateau_energy = Math.min(...levels)
   const is_plateau = Math.max(...levels) < plateau_energy * PLATEAU_RATIO
   return is_plateau && plateau_energy > reference_energy * PLATEAU_RATIO ? plateau_energy : reference_energy

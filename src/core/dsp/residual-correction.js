@@ -1,4 +1,4 @@
-// Cuts the peaks of this particular phone that the stored compensation leaves. Extrapolated back to time zero, a
+// Corrects what the stored compensation misses of this particular phone. Extrapolated back to time zero, a
 // diffuse reverb has the spectrum of the speaker and microphone alone, because nothing has been absorbed yet. So the
 // initial energies of a well compensated capture are level, and the room's own colour lies in its decay rates.
 
@@ -6,13 +6,17 @@ import { BANDS, SIGNAL_RANGE, select_bands } from './bands.js'
 import { db_to_power } from './decibels.js'
 import { get_median } from './statistics.js'
 
-// No room is perfectly diffuse, so the cut is bounded. The bass is left alone: its modes are part of a room's sound.
-const LOWEST_GAIN = db_to_power(-9)
+// No room is perfectly diffuse, least of all in the bass, so the correction is bounded. A peak is more audible than a
+// dip, and weak bass is mostly noise.
+const GAIN_RANGE = { lowest: db_to_power(-9), highest: db_to_power(3) }
+const BASS_GAIN_RANGE = { lowest: db_to_power(-6), highest: 1 }
 
-// A power gain of at most 1 for each band.
+// A power gain for each band.
 export const get_residual_gains = (decays) => {
   const densities = decays.map(({ initial_energy }, index) => initial_energy / BANDS[index].bin_count)
   const reference = get_median(select_bands({ values: densities, ...SIGNAL_RANGE }))
-  return densities.map((density, index) =>
-    density > reference && !BANDS[index].is_bass ? Math.max(LOWEST_GAIN, reference / density) : 1)
+  return densities.map((density, index) => {
+    const { lowest, highest } = BANDS[index].is_bass ? BASS_GAIN_RANGE : GAIN_RANGE
+    return reference > 0 ? Math.max(lowest, Math.min(highest, reference / density)) : 1
+  })
 }

@@ -23,7 +23,9 @@ const CLAP_THRESHOLD = Math.fround(db_to_amplitude(CLAP_THRESHOLD_DBFS))
 const PEAK_SEARCH_SEC = 0.05
 const LOCATING_SEC = PEAK_SEARCH_SEC + REQUIRED_REFLECTIONS_SEC
 const DIRECT_SOUND_MS = 10
+// With less than this before the clap, the end of the tail is a second noise reference.
 const SHORTEST_NOISE_SEC = 0.3
+const TAIL_NOISE_SEC = 0.6
 // The round trip to a wall 50 m away. A later arrival is taken for a second clap or a voice.
 const LATEST_ECHO_SEC = 0.3
 // A clap under the threshold was audible if its block peaks this far above the typical one.
@@ -61,7 +63,7 @@ export function * create_clap_capture ({ sample_rate, channel_count, input_level
   const window_end_index = CLAP_WINDOW_SEC * sample_rate
   let clap_index = Infinity
   let received_count = 0
-  let room = null
+  let reflections = null
 
   const get_end_index = () => clap_index + CLAP_TAIL_SEC * sample_rate
   const get_clap_time_sec = () => clap_index / sample_rate
@@ -73,7 +75,7 @@ export function * create_clap_capture ({ sample_rate, channel_count, input_level
     return yield * measure_noise_floors({ channels, equaliser })
   }
 
-  function * locate_room () {
+  function * locate_reflections () {
     const search_start_sec = get_clap_time_sec() - PEAK_SEARCH_SEC
     const offset = count_frames(search_start_sec) - BACKGROUND_LEAD_FRAMES
     const peak_index = offset + find_direct_peak({
@@ -82,20 +84,20 @@ export function * create_clap_capture ({ sample_rate, channel_count, input_level
       end: BACKGROUND_LEAD_FRAMES + count_frames(2 * PEAK_SEARCH_SEC)
     })
     const { channels } = recording
-    const reflections = isolate_reflections({ channels, peak_index, direct_sound_ms: DIRECT_SOUND_MS, equaliser })
+    const isolated = isolate_reflections({ channels, peak_index, direct_sound_ms: DIRECT_SOUND_MS, equaliser })
     yield
 
     const is_noise_brief = search_start_sec - IGNORED_SEC < SHORTEST_NOISE_SEC
     const start_sec = is_noise_brief ? 0 : Math.max(IGNORED_SEC, search_start_sec - NOISE_REFERENCE_SEC)
-    const noise_energies = yield * measure_noise({ ...reflections, start_sec, end_sec: search_start_sec })
-    return { ...reflections, noise_energies, is_noise_brief }
+    const noise_energies = yield * measure_noise({ ...isolated, start_sec, end_sec: search_start_sec })
+    return { ...isolated, noise_energies, is_noise_brief }
   }
 
   function * follow_recording () {
     const frame_count = recording.get_frame_count()
     if (frame_count < count_frames(get_clap_time_sec() + LOCATING_SEC)) return
-    room ??= yield * locate_room()
-    yield * room.spectrogram.analyse_frames({ frame_count: frame_count - room.onset_index })
+    reflections ??= yield * locate_reflections()
+    yield * reflections.spectrogram.analyse_frames({ frame_count: frame_count - reflections.onset_index })
   }
 
   function * push (channels) {
@@ -118,27 +120,24 @@ export function * create_clap_capture ({ sample_rate, channel_count, input_level
   // Before an early clap the tap on Start can pass for noise, and at the end of the tail a long reverb can. Both
   // errors only raise the estimate, so each band takes the lower one.
   function * get_noise_energies () {
-    if (!room.is_noise_brief) return room.noise_energies
+    if (!reflections.is_noise_brief) return reflections.noise_energies
     const end_sec = recording.get_frame_count() / ROOM_SAMPLE_RATE
-    const tail_energies = yield * measure_noise({ ...room, start_sec: end_sec - 2 * SHORTEST_NOISE_SEC, end_sec })
-    return tail_energies.map((energy, index) => Math.min(energy, room.noise_energies[index]))
+    const tail_energies = yield * measure_noise({ ...reflections, start_sec: end_sec - TAIL_NOISE_SEC, end_sec })
+    return tail_energies.map((energy, index) => Math.min(energy, reflections.noise_energies[index]))
   }
 
   function * finish () {
     yield * recording.close()
     if (clap_index === Infinity) throw yield * create_no_clap_error(recording)
     yield * follow_recording()
-    if (room === null) throw create_capture_error(CAPTURE_FAILURES.too_short)
+    if (reflections === null) throw create_capture_error(CAPTURE_FAILURES.too_short)
 
-    const { spectrogram, channel_indices } = room
     const bands = yield * delimit_bands({
-      band_energies: spectrogram.get_band_energies(),
+      band_energies: reflections.spectrogram.get_band_energies(),
       noise_energies: yield * get_noise_energies(),
       echo_segment_count: count_segments(LATEST_ECHO_SEC)
     })
-    const reverb = yield * build_reverb({
-      spectra: spectrogram.spectra, bands, channel_count: channel_indices.length, has_speaker_ringing: false
-    })
+    const reverb = yield * build_reverb({ reflections, bands })
     return { ...reverb, latency_frames: null }
   }
 

@@ -7,12 +7,13 @@ import { create_spectrogram } from '#core/dsp/spectrogram.js'
 // This much of the response must follow the direct peak.
 export const REQUIRED_REFLECTIONS_SEC = 0.11
 
-// Picks the channels that hold the room, trims them by one offset and removes their direct sound in place. Returns
-// the indices of those channels, and a spectrogram for the caller to advance as the rest of `channels` is filled.
+// Picks the channels that hold the room, trims them by one offset and removes their direct sound in place. The
+// caller advances the returned spectrogram as the rest of `channels` is filled.
 export const isolate_reflections = ({ channels, peak_index, direct_sound_ms, equaliser }) => {
   const channel_indices = select_channel_indices({ channels, peak_index })
   const onset_index = peak_index - PRE_PEAK_FRAME_COUNT
   const trimmed = channel_indices.map((index) => channels[index].subarray(onset_index))
-  remove_direct_sound({ channels: trimmed, duration_ms: direct_sound_ms })
-  return { channel_indices, onset_index, spectrogram: create_spectrogram({ channels: trimmed, equaliser }) }
+  const silent_frame_count = remove_direct_sound({ channels: trimmed, duration_ms: direct_sound_ms })
+  const spectrogram = create_spectrogram({ channels: trimmed, equaliser })
+  return { channel_indices, onset_index, silent_frame_count, spectrogram }
 }

@@ -34,8 +34,9 @@ const assess_quality = ({ bands, decays }) => ({
   measured_octaves: OCTAVE_CENTRES_HZ.map((centre_hz) => decays !== null && is_octave_measured({ decays, centre_hz }))
 })
 
-// `bands` come from delimit_bands(). Returns { channels, snr_db, is_disturbed, measured_octaves }.
-export function * build_reverb ({ spectra, bands, channel_count, has_speaker_ringing = false, is_compensated = false }) {
+// `reflections` come from isolate_reflections() and `bands` from delimit_bands(). Returns { channels, snr_db,
+// is_disturbed, measured_octaves }.
+export function * build_reverb ({ reflections, bands, has_speaker_ringing = false, is_compensated = false }) {
   const band_limits = has_speaker_ringing ? yield * find_ringing_limits({ bands }) : bands.map(() => [])
   const fit_starts = band_limits.map((limits) => Math.max(FIRST_FULL_SEGMENT, limits.length))
   const decays = yield * measure_band_decays({ bands, fit_starts })
@@ -53,7 +54,10 @@ export function * build_reverb ({ spectra, bands, channel_count, has_speaker_rin
   const plans = bands.map(decays ? plan_band : plan_truncated_band)
   yield
 
-  const response = yield * synthesise_response({ spectra, plans, channel_count })
-  const channels = channel_count === 2 ? response : yield * decorrelate_mono({ samples: response[0] })
+  const { spectrogram: { spectra }, channel_indices, silent_frame_count } = reflections
+  const response = yield * synthesise_response({ spectra, plans, channel_count: channel_indices.length })
+  // A gain spreads a trace of its segment over the whole window, and so into the gap that the direct sound left.
+  for (const samples of response) samples.fill(0, 0, silent_frame_count)
+  const channels = response.length === 2 ? response : yield * decorrelate_mono({ samples: response[0] })
   return { channels, ...assess_quality({ bands, decays }) }
 }

@@ -41,7 +41,7 @@ export function * create_tone_response ({ recording, equaliser, is_builtin }) {
     end_hz: SWEEP_END_HZ,
     recording: recording.channels.map((samples) => samples.subarray(start_index))
   })
-  let room = null
+  let reflections = null
 
   // The noise reference gets the magnitude response that the deconvolution gives the noise in the response.
   function * measure_noise ({ channel_indices }) {
@@ -52,7 +52,7 @@ export function * create_tone_response ({ recording, equaliser, is_builtin }) {
     })
   }
 
-  function * locate_room () {
+  function * locate_reflections () {
     const channels = deconvolver.response
     const peak_index = find_direct_peak({ channels, start: BACKGROUND_LEAD_FRAMES, end: SEARCH_END_INDEX })
     yield
@@ -61,16 +61,16 @@ export function * create_tone_response ({ recording, equaliser, is_builtin }) {
       throw create_capture_error(CAPTURE_FAILURES.no_tone)
     }
 
-    const reflections = isolate_reflections({ channels, peak_index, direct_sound_ms: DIRECT_SOUND_MS, equaliser })
+    const isolated = isolate_reflections({ channels, peak_index, direct_sound_ms: DIRECT_SOUND_MS, equaliser })
     yield
-    const noise_energies = yield * measure_noise(reflections)
-    return { ...reflections, noise_energies, latency_frames: peak_index - ORIGIN_INDEX }
+    const noise_energies = yield * measure_noise(isolated)
+    return { ...isolated, noise_energies, latency_frames: peak_index - ORIGIN_INDEX }
   }
 
   function * analyse_response (frame_count) {
     if (frame_count < LOCATING_FRAME_COUNT) return
-    room ??= yield * locate_room()
-    yield * room.spectrogram.analyse_frames({ frame_count: frame_count - room.onset_index })
+    reflections ??= yield * locate_reflections()
+    yield * reflections.spectrogram.analyse_frames({ frame_count: frame_count - reflections.onset_index })
   }
 
   function * follow_recording () {
@@ -80,15 +80,15 @@ export function * create_tone_response ({ recording, equaliser, is_builtin }) {
 
   // The later the sweep reaches a band, the less of that band's decay the recording holds.
   const count_recorded_segments = ({ high_hz }) => {
-    const recorded_sec = (recording.get_frame_count() - start_index - room.onset_index) / ROOM_SAMPLE_RATE
+    const recorded_sec = (recording.get_frame_count() - start_index - reflections.onset_index) / ROOM_SAMPLE_RATE
     return Math.max(0, count_segments(recorded_sec - RECORDING_END_MARGIN_SEC - get_sweep_time_sec(high_hz)))
   }
 
-  // After the recording has ended. Returns { spectra, bands, channel_count, latency_frames }.
+  // After the recording has ended. Returns { reflections, bands, latency_frames }.
   function * complete_response () {
     yield * follow_recording()
     yield * analyse_response(yield * deconvolver.extend_response({ frame_count: LOCATING_FRAME_COUNT }))
-    const { spectrogram, noise_energies, channel_indices, onset_index, latency_frames } = room
+    const { spectrogram, noise_energies, onset_index, latency_frames } = reflections
     const { spectra } = spectrogram
     const recorded_counts = BANDS.map(count_recorded_segments)
     const is_unfinished = ({ clear_count }, index) =>
@@ -98,7 +98,7 @@ export function * create_tone_response ({ recording, equaliser, is_builtin }) {
       const band_energies = spectrogram.get_band_energies()
         .map((energies, index) => energies.subarray(0, recorded_counts[index]))
       const bands = yield * delimit_bands({ band_energies, noise_energies, echo_segment_count: Infinity })
-      if (!bands.some(is_unfinished)) return { spectra, bands, channel_count: channel_indices.length, latency_frames }
+      if (!bands.some(is_unfinished)) return { reflections, bands, latency_frames }
 
       const frame_count = onset_index + spectra.length * SEGMENT_HOP + count_frames(EXTENSION_SEC)
       yield * analyse_response(yield * deconvolver.extend_response({ frame_count }))

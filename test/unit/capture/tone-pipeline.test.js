@@ -1,0 +1,205 @@
+// Tone captures of exactly known responses.
+
+import { create_capture_pipeline } from '#core/capture/pipeline/capture-pipeline.js'
+import { design_high_pass } from '#core/dsp/filter-design.js'
+import { create_filter } from '#core/dsp/filter.js'
+import { get_energy, get_peak } from '#core/dsp/levels.js'
+import { create_white_noise } from '#core/dsp/random.js'
+import { create_sweep } from '#core/dsp/sweep.js'
+import { WARNINGS } from '#core/rooms/warnings.js'
+import { run_steps } from '#dev/run-steps.js'
+import { convolve } from '#dev/simulation/convolve.js'
+import { capture_recording, create_route } from '#test/support/captures.js'
+import { get_band, get_error_percent, measure_energy_db } from '#test/support/reverb-measurements.js'
+import { concatenate_signals, create_decay, create_impulse, get_error_db, mix_signals } from '#test/support/signals.js'
+
+const FRAME_COUNT = 10.5 * 48000
+const SWEEP_START = 1.5 * 48000
+const NO_TONE = 'No tone heard — turn the volume up and unplug headphones'
+const sweep = run_steps(create_sweep())
+
+const record_sweep = ({ impulses, latency_frames = 2400, samples = sweep }) => {
+  const sounds = convolve({ samples, impulses })
+  const gain = 0.5 / Math.max(...sounds.map(get_peak))
+  const channels = sounds.map((sound) => {
+    const recorded = new Float32Array(FRAME_COUNT)
+    recorded.set(sound.map((sample) => sample * gain), SWEEP_START + latency_frames)
+    return recorded
+  })
+  return { sample_rate: 48000, channels }
+}
+
+const add_direct_sound = (reverb) =>
+  mix_signals(reverb, create_impulse({ frame_count: 1, amplitude: Math.sqrt(1000 * get_energy(reverb)) }))
+
+const find_peak_index = (samples) => {
+  const peak = get_peak(samples)
+  return samples.findIndex((sample) => Math.abs(sample) === peak)
+}
+
+// A 1 s decay behind a direct sound with 30 dB more energy, without noise.
+const [clean_samples] = record_sweep({ impulses: [add_direct_sound(create_decay({ rt60_sec: 1, duration_sec: 1.5 }))] })
+  .channels
+const capture_samples = (samples, options) =>
+  capture_recording({ recording: { sample_rate: 48000, channels: [samples] }, ...options })
+const replace_sample = (index, value) => clean_samples.slice().fill(value, index, index + 1)
+const create_pipeline = () =>
+  create_capture_pipeline({ method: 'tone', sample_rate: 48000, channel_count: 1, route: create_route('usb') })
+
+describe('a decay behind a direct sound with 30 dB more energy', () => {
+  let corrected, uncorrected
+  beforeAll(async () => {
+    corrected = (await capture_samples(clean_samples)).draft
+    uncorrected = (await capture_samples(clean_samples, { device: 'usb' })).draft
+  })
+
+  test('keeps its RT60 within 5 %', () => {
+    expect(get_error_percent(corrected.metadata.rt60Sec, 1)).toBeLessThan(5)
+  })
+
+  test('keeps its tail beyond -60 dB', () => {
+    expect(corrected.metadata.lengthSec).toBeGreaterThan(1)
+  })
+
+  test('is silent until 5 ms after the direct peak', () => {
+    expect(get_peak(corrected.channels[0].subarray(0, 7 * 48))).toBe(0)
+  })
+
+  test('raises no warning', () => {
+    expect(corrected.warnings).toEqual([])
+  })
+
+  test('is marked as corrected only with the compensation', () => {
+    expect([corrected, uncorrected].map(({ metadata }) => metadata.corrected)).toEqual([true, false])
+  })
+
+  test('gives the same samples in chunks of any size', () => {
+    const pipeline = create_pipeline()
+    for (let start = 0; start < FRAME_COUNT; start += 1777) {
+      run_steps(pipeline.push({ channels: [clean_samples.subarray(start, start + 1777)] }))
+    }
+    const [actual] = run_steps(pipeline.finish()).draft.channels
+    expect(get_error_db({ actual, expected: uncorrected.channels[0] })).toBe(-Infinity)
+  })
+})
+
+describe('a decay that starts 20 dB above the noise', () => {
+  let draft
+  beforeAll(async () => {
+    const noise = create_white_noise({ frame_count: FRAME_COUNT, seed: 9, rms: 0.015 })
+    draft = (await capture_samples(mix_signals(clean_samples, noise), { device: 'usb' })).draft
+  })
+
+  test('warns of a low signal', () => {
+    expect(draft.warnings).toEqual([WARNINGS.low_signal])
+  })
+
+  test('keeps its RT60 within 12 %', () => {
+    expect(get_error_percent(draft.metadata.rt60Sec, 1)).toBeLessThan(12)
+  })
+
+  test('goes on decaying below the noise, by 42 dB in 0.7 s', () => {
+    const [early, late] = [0.1, 0.8].map((sec) => get_energy(draft.channels[0], sec * 48000, sec * 48000 + 4800))
+    expect(Math.abs(10 * Math.log10(early / late) - 42)).toBeLessThan(5)
+  })
+})
+
+describe('a direct sound 10 dB below a reflection 15 ms later, with the right channel 24 frames behind', () => {
+  let result
+  beforeAll(async () => {
+    const left = concatenate_signals(new Float32Array(800), create_decay({ rt60_sec: 0.5, rms: 0.02 }))
+    left[0] = 0.316
+    left[720] = 1
+    const right = concatenate_signals(new Float32Array(24), left).subarray(0, left.length)
+    result = await capture_recording({ recording: record_sweep({ impulses: [left, right] }), device: 'usb' })
+  })
+
+  test('starts at the first arrival', () => {
+    expect(result.latency_frames).toBe(2400)
+  })
+
+  test('keeps the time of the reflection in each channel', () => {
+    expect(result.draft.channels.map(find_peak_index)).toEqual([96 + 720, 96 + 720 + 24])
+  })
+})
+
+test('the continued part of a stereo decay keeps the balance of its channels', async () => {
+  const impulses = [0.2, 0.1].map((rms, seed) => add_direct_sound(create_decay({ rt60_sec: 1, rms, seed })))
+  const channels = record_sweep({ impulses }).channels.map((samples, seed) =>
+    mix_signals(samples, create_white_noise({ frame_count: FRAME_COUNT, seed: seed + 2, rms: 0.001 })))
+  const { draft } = await capture_recording({ recording: { sample_rate: 48000, channels }, device: 'usb' })
+
+  const [left, right] = draft.channels.map((samples) => get_energy(samples, 0.85 * 48000))
+  expect(Math.abs(10 * Math.log10(left / right) - 6)).toBeLessThan(1)
+})
+
+describe.each([0, 350, 500])('a speaker without bass and %d ms of latency', (latency_ms) => {
+  let result
+  beforeAll(async () => {
+    const samples = create_filter(design_high_pass({ cutoff_hz: 300, order: 4 }))(sweep.slice())
+    const impulses = [add_direct_sound(create_decay({ rt60_sec: 0.8, duration_sec: 1.2 }))]
+    const recording = record_sweep({ impulses, samples, latency_frames: 48 * latency_ms })
+    result = await capture_recording({ recording })
+  })
+
+  test('is located within one frame', () => {
+    expect(Math.abs(result.latency_frames - 48 * latency_ms)).toBeLessThanOrEqual(1)
+  })
+
+  test('keeps the RT60 within 5 %', () => {
+    expect(get_error_percent(result.draft.metadata.rt60Sec, 0.8)).toBeLessThan(5)
+  })
+})
+
+test('the compensation restores 250 Hz, where a phone speaker is 12 dB down, to within 3 dB', async () => {
+  const reverb = create_decay({ rt60_sec: 1 })
+  const samples = create_filter(design_high_pass({ cutoff_hz: 500, order: 2 }))(sweep.slice())
+  const recording = record_sweep({ impulses: [add_direct_sound(reverb)], samples })
+  const { draft } = await capture_recording({ recording })
+
+  const get_level_db = (channels, centre_hz) => measure_energy_db({ channels, band: get_band({ centre_hz }) })
+  const get_bass_db = (channels) => get_level_db(channels, 250) - get_level_db(channels, 1000)
+  expect(Math.abs(get_bass_db(draft.channels) - get_bass_db([reverb]))).toBeLessThan(3)
+})
+
+test.each([
+  ['ends 1 s early', () => clean_samples.subarray(0, -48000)],
+  ['goes on and clips after its end', () => concatenate_signals(clean_samples, new Float32Array(9600).fill(1))],
+  ['starts 100 ms late', () => clean_samples.subarray(4800)],
+  ['clips during the countdown', () => replace_sample(SWEEP_START - 20000, 1)],
+  ['holds a sample that is not a number', () => replace_sample(FRAME_COUNT - 60000, NaN)],
+  ['has a DC offset', () => clean_samples.map((sample) => sample + 0.1)]
+])('a recording that %s gives the same RT60', async (_, create_samples) => {
+  const { draft } = await capture_samples(create_samples(), { device: 'usb' })
+  expect(get_error_percent(draft.metadata.rt60Sec, 1)).toBeLessThan(2)
+})
+
+test.each([
+  ['silence', () => new Float32Array(FRAME_COUNT), NO_TONE],
+  ['noise', () => create_white_noise({ frame_count: FRAME_COUNT, seed: 1, rms: 0.01 }), NO_TONE],
+  ['half a sweep', () => clean_samples.subarray(0, 4.5 * 48000), 'The recording is too short'],
+  ['no frames', () => new Float32Array(0), 'The recording is too short']
+])('a recording of %s fails with a message', async (_, create_samples, message) => {
+  const capture = capture_samples(create_samples(), { device: 'usb' })
+  await expect(capture).rejects.toMatchObject({ name: 'UserError', message })
+})
+
+test('a space without reverb gives a finite room and the low-signal warning', async () => {
+  const [direct] = record_sweep({ impulses: [create_impulse({ frame_count: 1 })] }).channels
+  const noise = create_white_noise({ frame_count: FRAME_COUNT, seed: 3, rms: 0.05 })
+  const { draft: { metadata, warnings } } = await capture_samples(mix_signals(direct, noise), { device: 'usb' })
+  expect([metadata.rt60Sec, metadata.wetGain, ...metadata.decayCurveL].every(Number.isFinite)).toBe(true)
+  expect(warnings).toEqual([WARNINGS.low_signal])
+})
+
+test('a sample at -0.1 dBFS fails the capture in the push that holds it', () => {
+  const channels = [replace_sample(SWEEP_START, -(10 ** (-0.1 / 20))).subarray(0, SWEEP_START + 1)]
+  expect(() => run_steps(create_pipeline().push({ channels })))
+    .toThrow('Too loud — move the phone away or lower the volume')
+})
+
+test.each([[FRAME_COUNT - 1, false], [FRAME_COUNT, true]])('after %d frames is_complete is %s', (count, expected) => {
+  const pipeline = create_pipeline()
+  run_steps(pipeline.push({ channels: [clean_samples.subarray(0, count)] }))
+  expect(pipeline.get_status().is_complete).toBe(expected)
+})
