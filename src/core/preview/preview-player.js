@@ -27,23 +27,30 @@ export const create_preview_player = ({ platform, directories, run_task }) => {
   let active_preview = null
   let last_release = Promise.resolve()
 
-  const release_playback = async ({ playback_opening, graph }) => {
+  const release_playback = async ({ playback_opening, has_fade }) => {
     const playback = await playback_opening
-    if (graph) await wait_for_duration(STOP_FADE_MS)
+    if (has_fade) await wait_for_duration(STOP_FADE_MS)
     await playback.close()
   }
 
-  const stop = () => {
-    const preview = active_preview
-    if (!preview) return
+  const end_preview = ({ is_immediate }) => {
+    if (!active_preview) return
+    const { controller, stop_watching, playback_opening, graph } = active_preview
     active_preview = null
-    preview.controller.abort()
-    preview.stop_watching()
-    preview.graph?.stop()
-    // A session that failed to open or to close must not block the next one.
-    if (preview.playback_opening) last_release = release_playback(preview).catch(() => {})
+    controller.abort()
+    stop_watching()
+    graph?.stop()
+    if (playback_opening) {
+      // A session that failed to open or to close must not block the next one.
+      last_release = release_playback({ playback_opening, has_fade: graph !== null && !is_immediate }).catch(() => {})
+    }
     store.setState({ status: 'stopped' })
   }
+
+  const stop = () => end_preview({ is_immediate: false })
+  // Android suspends timers in the background, so waiting for the fade would hold the audio focus and keep the
+  // convolver running until the user returned.
+  const stop_immediately = () => end_preview({ is_immediate: true })
 
   const start_preview = async ({ preview, metadata, read_channels }) => {
     const { signal } = preview.controller
@@ -69,7 +76,7 @@ export const create_preview_player = ({ platform, directories, run_task }) => {
     stop()
     const preview = {
       controller: new AbortController(),
-      stop_watching: watch_for_stop_events({ audio, app_state, on_stop: stop }),
+      stop_watching: watch_for_stop_events({ audio, app_state, on_stop: stop_immediately }),
       playback_opening: null,
       graph: null
     }

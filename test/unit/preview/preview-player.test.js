@@ -59,13 +59,20 @@ describe('play', () => {
     expect(get_state()).toMatchObject({ status: 'stopped', error: { message: 'File gone', detail: 'Why' } })
   })
 
+  test('shows that the playback session failed to open', async () => {
+    const { player, audio, get_state } = create_player()
+    jest.spyOn(audio, 'open_playback').mockRejectedValueOnce(new Error('Session activation failed'))
+    await player.play(ROOM)
+
+    expect(get_state().error.message).toBe('The preview could not be played')
+  })
+
   test('works again after the playback session failed to open', async () => {
     const { player, audio, get_state } = create_player()
     jest.spyOn(audio, 'open_playback').mockRejectedValueOnce(new Error('Session activation failed'))
     await player.play(ROOM)
-    expect(get_state().error.message).toBe('The preview could not be played')
-
     await player.play(ROOM)
+
     expect(get_state()).toMatchObject({ status: 'playing', error: null })
   })
 
@@ -137,6 +144,14 @@ describe('stop', () => {
     expect(audio.is_playback_open()).toBe(false)
   })
 
+  test('in the background closes the session without waiting for a timer', async () => {
+    const { audio, app_state } = await start_player()
+    app_state.set_state('background')
+    await jest.advanceTimersByTimeAsync(0)
+
+    expect(audio.is_playback_open()).toBe(false)
+  })
+
   test('while loading opens no session', async () => {
     const { player, contexts, get_state } = create_player()
     const playing = player.play(ROOM)
@@ -167,7 +182,7 @@ test.each([
   ['backgrounding', 'stopped', PORTS.speaker, ({ app_state }) => app_state.set_state('background')],
   ['unplugging headphones', 'stopped', PORTS.headphones, ({ audio }) => audio.set_route({ output: PORTS.speaker })],
   ['plugging in headphones', 'playing', PORTS.speaker, ({ audio }) => audio.set_route({ output: PORTS.headphones })],
-  ['a volume change', 'playing', PORTS.headphones, ({ audio }) => audio.set_route({ volume: 0.3 })],
+  ['a route event with the same ports', 'playing', PORTS.headphones, ({ audio }) => audio.set_route({})],
   ['the inactive state', 'playing', PORTS.speaker, ({ app_state }) => app_state.set_state('inactive')]
 ])('%s leaves the preview %s', async (_, expected_status, output, emit_event) => {
   const harness = create_player()
