@@ -1,23 +1,20 @@
-// The microphone and the speaker in use, and the output volume.
+// The microphone and the speaker in use.
 
 import { Platform } from 'react-native'
 
 import { device_module } from './device-module.js'
 
-// Strings are raw values of AVAudioSession.Port. Numbers are the TYPE_ constants of Android's AudioDeviceInfo.
+// On iOS, raw values of AVAudioSession.Port. On Android, the names that AudioRoute.kt gives the system's device types.
 const NATIVE_TYPES = {
-  // BUILTIN_SPEAKER, BUILTIN_MIC
-  builtin: ['Speaker', 'MicrophoneBuiltIn', 2, 15],
-  // WIRED_HEADSET, WIRED_HEADPHONES, LINE_ANALOG, LINE_DIGITAL, HDMI
-  wired: ['MicrophoneWired', 'Headphones', 'LineIn', 'LineOut', 'HDMIOutput', 3, 4, 5, 6, 9],
-  // USB_DEVICE, USB_ACCESSORY, USB_HEADSET
-  usb: ['USBAudio', 11, 12, 22],
-  // BLUETOOTH_A2DP, HEARING_AID, BLE_HEADSET, BLE_SPEAKER, BLE_BROADCAST. BLUETOOTH_SCO carries only calls.
-  wireless: ['BluetoothA2DPOutput', 'BluetoothHFP', 'BluetoothLE', 'AirPlay', 'CarAudio', 8, 23, 26, 27, 30]
+  builtin: ['builtin', 'Speaker', 'MicrophoneBuiltIn'],
+  wired: ['wired', 'MicrophoneWired', 'Headphones', 'LineIn', 'LineOut', 'HDMIOutput'],
+  usb: ['usb', 'USBAudio'],
+  wireless: ['wireless', 'BluetoothA2DPOutput', 'BluetoothHFP', 'BluetoothLE', 'AirPlay', 'CarAudio']
 }
 
 // Android names its active input only while recording, and its active output only from Android 13. Otherwise the
-// device module lists all that are connected, and these orders repeat the system's choice among them.
+// device module lists all that are connected, and these orders estimate the system's choice. A wireless output ranks
+// first, so a wrong estimate refuses a tone capture instead of sending the sweep to headphones.
 const INPUT_PRIORITY = ['wired', 'usb', 'builtin', 'wireless', 'other']
 const OUTPUT_PRIORITY = ['wireless', 'wired', 'usb', 'builtin', 'other']
 
@@ -39,10 +36,14 @@ const select_port = ({ native_ports, priority, role_name }) => {
 }
 
 export const get_route = async () => {
-  const { inputs, outputs, volume } = await device_module.getRoute()
+  const { inputs, outputs } = await device_module.getRoute()
   return {
     input: select_port({ native_ports: inputs, priority: INPUT_PRIORITY, role_name: 'Microphone' }),
-    output: select_port({ native_ports: outputs, priority: OUTPUT_PRIORITY, role_name: 'Speaker' }) ?? NO_OUTPUT,
-    volume
+    output: select_port({ native_ports: outputs, priority: OUTPUT_PRIORITY, role_name: 'Speaker' }) ?? NO_OUTPUT
   }
+}
+
+export const on_route_change = (listener) => {
+  const subscription = device_module.addListener('onRouteChange', () => listener())
+  return () => subscription.remove()
 }

@@ -1,60 +1,55 @@
 // Owns the phone's single audio session, which capture and preview use in turn. Opening and closing are serialised,
 // opening ends the previous session first, and closing a session that has already ended does nothing.
 
+import limit_concurrency from 'p-limit'
 import { AudioContext, AudioManager } from 'react-native-audio-api'
 
 import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
 
-export const create_session_opener = () => {
-  let queue = Promise.resolve()
-  let current_cleanups = []
-
-  const enqueue = (operation) => {
-    const result = queue.then(operation)
-    queue = result.catch(() => {})
-    return result
-  }
-
-  // Empties `cleanups`, last first. A step can fail, as deactivation does during a call, and the rest must still run.
-  const run_cleanups = async (cleanups) => {
-    while (cleanups.length > 0) {
-      const clean_up = cleanups.pop()
-      try {
-        await clean_up()
-      } catch (error) {
-        console.warn('An audio session cleanup step failed.', error)
-      }
+// Empties `cleanups`, last first. A step can fail, as deactivation does during a call, and the rest must still run.
+const run_cleanups = async (cleanups) => {
+  while (cleanups.length > 0) {
+    const clean_up = cleanups.pop()
+    try {
+      await clean_up()
+    } catch (error) {
+      console.warn('An audio session cleanup step failed.', error)
     }
   }
+}
 
-  const activate_session = async ({ options, focus_type, on_close }) => {
-    // Options are set while the session is inactive, because the library hides their errors otherwise.
-    AudioManager.setAudioSessionOptions(options)
-    await AudioManager.setAudioSessionActivity(true)
-    on_close(() => AudioManager.setAudioSessionActivity(false))
+const activate_session = async ({ options, focus_type, add_cleanup }) => {
+  // Options are set while the session is inactive, because the library hides their errors otherwise.
+  AudioManager.setAudioSessionOptions(options)
+  await AudioManager.setAudioSessionActivity(true)
+  add_cleanup(() => AudioManager.setAudioSessionActivity(false))
 
-    // On Android this is the request for audio focus, which pauses other apps.
-    AudioManager.observeAudioInterruptions(focus_type)
-    on_close(() => AudioManager.observeAudioInterruptions(false))
-  }
+  // On Android this is the request for audio focus, which pauses other apps.
+  AudioManager.observeAudioInterruptions(focus_type)
+  add_cleanup(() => AudioManager.observeAudioInterruptions(false))
+}
 
-  // `start({ start_context, on_close })` runs inside the active session and resolves to the fields of the result.
+export const start_context = async ({ add_cleanup }) => {
+  const context = new AudioContext({ sampleRate: ROOM_SAMPLE_RATE })
+  add_cleanup(() => context.close())
+  await context.resume()
+  return context
+}
+
+export const create_session_opener = () => {
+  const enqueue = limit_concurrency(1)
+  let current_cleanups = []
+
+  // `start({ add_cleanup })` runs inside the active session and resolves to the fields of the result.
   const open_session = ({ options, focus_type, start }) => enqueue(async () => {
     await run_cleanups(current_cleanups)
     const cleanups = []
     current_cleanups = cleanups
-    const on_close = (clean_up) => cleanups.push(clean_up)
-
-    const start_context = async () => {
-      const context = new AudioContext({ sampleRate: ROOM_SAMPLE_RATE })
-      on_close(() => context.close())
-      await context.resume()
-      return context
-    }
+    const add_cleanup = (clean_up) => cleanups.push(clean_up)
 
     try {
-      await activate_session({ options, focus_type, on_close })
-      return { ...await start({ start_context, on_close }), close: () => enqueue(() => run_cleanups(cleanups)) }
+      await activate_session({ options, focus_type, add_cleanup })
+      return { ...await start({ add_cleanup }), close: () => enqueue(() => run_cleanups(cleanups)) }
     } catch (error) {
       await run_cleanups(cleanups)
       throw error

@@ -1,5 +1,6 @@
 // Gives native file errors the two codes that callers act on: 'ENOSPC' for a full disk and 'ENOENT' for an absent file.
 
+import { Platform } from 'react-native'
 import RNFS from 'react-native-fs'
 
 // react-native-fs spells a Foundation error as 'E', its domain and its number.
@@ -28,12 +29,14 @@ export const run_read = async (operation) => {
   }
 }
 
-// On iOS react-native-fs discards the cause of a failed write or append, so the free space has to tell.
+// On iOS react-native-fs discards the cause of a failed write or append, so the free space has to tell. Android's
+// errors name their cause, and its getFSInfo crashes the app where external storage cannot be examined.
+const is_ios_disk_full = async () => Platform.OS === 'ios' && (await RNFS.getFSInfo()).freeSpace < FULL_DISK_FREE_BYTES
+
 export const run_write = async (operation) => {
   try {
     await operation()
   } catch (error) {
-    const { freeSpace } = await RNFS.getFSInfo()
-    throw create_file_error({ cause: error, code: freeSpace < FULL_DISK_FREE_BYTES ? 'ENOSPC' : get_error_code(error) })
+    throw create_file_error({ cause: error, code: await is_ios_disk_full() ? 'ENOSPC' : get_error_code(error) })
   }
 }

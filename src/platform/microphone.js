@@ -5,6 +5,7 @@ import { AudioRecorder } from 'react-native-audio-api'
 
 import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
 
+import { start_context } from './audio-session.js'
 import { device_module } from './device-module.js'
 
 const MAX_CHANNEL_COUNT = 2
@@ -28,18 +29,19 @@ const play_samples = ({ context, samples }) => {
   source.start()
 }
 
-export const start_microphone = async ({ start_context, on_close, on_audio, on_error }) => {
+export const start_microphone = async ({ add_cleanup, on_audio, on_error }) => {
   if (Platform.OS === 'ios') await device_module.preferInputFormat(ROOM_SAMPLE_RATE, MAX_CHANNEL_COUNT)
-
-  // On iOS starting a context restarts the engine that it shares with the recorder. Left until the sweep, that would
-  // cut a gap into the recording.
-  const context = await start_context()
 
   const recorder = new AudioRecorder()
   recorder.onError(({ message }) => on_error(new Error(message)))
-  on_close(() => recorder.clearOnError())
+  add_cleanup(() => recorder.clearOnError())
   check_result(await recorder.start())
-  on_close(() => recorder.stop())
+  add_cleanup(() => recorder.stop())
+
+  // On iOS the context and the recorder share one engine. Starting the context restarts it, so that must precede the
+  // first buffer. The context also closes first: otherwise stopping the recorder would restart the engine once more,
+  // and closing the context would then stop it on the JavaScript thread.
+  const context = await start_context({ add_cleanup })
 
   // Any format but the hardware's makes the library resample and mix channels. Android knows it only once recording.
   const format = await device_module.getInputFormat()
@@ -54,7 +56,7 @@ export const start_microphone = async ({ start_context, on_close, on_audio, on_e
       channels: Array.from({ length: channel_count }, (_, index) => buffer.getChannelData(index))
     })
   ))
-  on_close(() => recorder.clearOnAudioReady())
+  add_cleanup(() => recorder.clearOnAudioReady())
 
   return { sample_rate, channel_count, play: ({ samples }) => play_samples({ context, samples }) }
 }

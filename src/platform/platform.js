@@ -2,7 +2,7 @@
 
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
 import { uuid } from 'expo-modules-core'
-import { Platform } from 'react-native'
+import { Appearance, Platform } from 'react-native'
 
 import { create_app_state } from './app-state.js'
 import { create_audio } from './audio.js'
@@ -23,6 +23,10 @@ const notify_rooms_changed = async () => {
   if (Platform.OS === 'ios') await device_module.notifyRoomsChanged()
 }
 
+// Applies the theme setting to what the system draws: the share sheet, the file picker, scroll indicators and
+// Android's navigation bar.
+const set_native_theme = (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme)
+
 export const create_platform = () => {
   const { is_prompting, ...permissions } = create_permissions()
 
@@ -31,6 +35,7 @@ export const create_platform = () => {
     create_uuid: () => uuid.v4(),
     yield_to_event_loop,
     notify_rooms_changed,
+    set_native_theme,
     files,
     storage,
     picker,

@@ -111,7 +111,7 @@ describe('assets on Android', () => {
 })
 
 describe('errors', () => {
-  const write_file = () => create_phone().files.write_text({ path: '/a.json', text: '{}' })
+  const write_file = (os) => create_phone(os).files.write_text({ path: '/a.json', text: '{}' })
 
   test.each([
     { code: 'EUNSPECIFIED', message: 'write failed: ENOSPC (No space left on device)' },
@@ -128,6 +128,13 @@ describe('errors', () => {
     native_fs.getFSInfo.mockResolvedValue({ freeSpace: 4096 })
 
     await expect(write_file()).rejects.toMatchObject({ code: 'ENOSPC' })
+  })
+
+  test('a failed write on Android does not query the free space', async () => {
+    native_fs.writeFile.mockRejectedValue(create_native_error({ code: 'EUNSPECIFIED' }))
+
+    await expect(write_file('android')).rejects.toThrow()
+    expect(native_fs.getFSInfo).not.toHaveBeenCalled()
   })
 
   test('any other failed write keeps its code and message', async () => {

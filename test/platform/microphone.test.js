@@ -66,10 +66,18 @@ describe('recording', () => {
 })
 
 describe('playing', () => {
-  test('cannot restart the engine under the recording, because the context runs first', async () => {
+  test('cannot cut a gap into the recording, because the context starts before any buffer is requested', async () => {
     await open_microphone()
 
-    expect(get_call_order(native_context.resume)).toBeLessThan(get_call_order(native_recorder.start))
+    expect(get_call_order(native_context.resume)).toBeLessThan(get_call_order(native_recorder.setOnAudioReady))
+  })
+
+  test('ends before the recorder stops, which leaves iOS no engine to restart', async () => {
+    const { close } = await open_microphone()
+
+    await close()
+
+    expect(get_call_order(native_context.close)).toBeLessThan(get_call_order(native_recorder.stop))
   })
 
   test('sends exactly the samples of a subarray to the output', async () => {

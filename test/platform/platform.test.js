@@ -1,4 +1,4 @@
-import { Dimensions } from 'react-native'
+import { Appearance, Dimensions } from 'react-native'
 
 import { native_device, native_keep_awake } from './support/native-modules.js'
 import { create_phone, flush_promises } from './support/phone.js'
@@ -13,6 +13,16 @@ test.each(['activate', 'deactivate'])('keep_awake.%s passes its tag to the libra
   await create_phone().keep_awake[method]({ tag: 'tone-capture' })
 
   expect(native_keep_awake[method]).toHaveBeenCalledWith('tone-capture')
+})
+
+test.each([
+  ['light', 'light'], ['dark', 'dark'], ['system', 'unspecified']
+])('the %s theme sets the native colour scheme to %s', (theme, expected_scheme) => {
+  const set_color_scheme = jest.spyOn(Appearance, 'setColorScheme')
+
+  create_phone().set_native_theme(theme)
+
+  expect(set_color_scheme).toHaveBeenLastCalledWith(expected_scheme)
 })
 
 test('a UUID comes from the system\'s generator', () => {
