@@ -48,6 +48,7 @@ export const HARDWARE_SCENARIOS = Object.freeze({
     label: 'Permission: asked, then denied', permission: 'undetermined', prompt_answer: 'denied'
   },
   'permission-denied': { label: 'Permission: denied earlier', permission: 'denied' },
+  'low-volume': { label: 'Low volume', route: { volume: 0.25 } },
   bluetooth: { label: 'Bluetooth speaker', route: { output: PORTS.bluetooth } },
   airplay: { label: 'AirPlay speaker', route: { output: PORTS.airplay } },
   'usb-stereo': { label: 'USB: two microphones', route: USB_ROUTE, format: { device: 'usb', inputs: 'stereo' } },

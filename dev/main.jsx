@@ -27,7 +27,8 @@ const create_platform = async ({ hardware, storage: storage_scenario, os, text_s
     text_size: create_simulated_text_size(Number(text_scale)),
     create_uuid: () => crypto.randomUUID(),
     yield_to_event_loop: () => new Promise((resolve) => setTimeout(resolve)),
-    // No plug-in runs beside the preview.
+    // The preview has no plug-in beside it, and no system views to theme.
+    set_native_theme: () => {},
     notify_rooms_changed: async () => {},
     ...create_simulated_hardware({ scenario_name: hardware, create_audio_context, seed: Date.now() })
   }

@@ -8,6 +8,9 @@ html, body { height: 100%; margin: 0; overflow: hidden; }
 #phone { display: flex; width: 100%; height: 100%; overflow: clip; }
 #simulator { display: none; }
 
+/* react-native-web ignores selectionColor. */
+::selection { background: #8885; }
+
 /* A phone's scroll indicators take no space. */
 #phone * { scrollbar-width: none; }
 

@@ -44,7 +44,7 @@ export const App = ({ platform }) => {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           {can_draw && (
-            <ThemeProvider settings_store={launch.services?.settings_store} text_size={platform.text_size}>
+            <ThemeProvider settings_store={launch.services?.settings_store} platform={platform}>
               <AppContent launch={launch} />
             </ThemeProvider>
           )}

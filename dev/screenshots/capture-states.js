@@ -32,6 +32,7 @@ export const CAPTURE_STATES = {
   'capture-permission-not-asked': { query: 'scenario=permission-ask', reach: open_capture },
   'capture-permission-denied': { query: 'scenario=permission-denied', reach: open_capture },
   'capture-bluetooth': { query: 'scenario=bluetooth', reach: open_capture },
+  'capture-low-volume': { query: 'scenario=low-volume', reach: open_capture },
   'capture-external-device': { query: 'scenario=usb-stereo', reach: open_capture },
   'capture-countdown': { reach: start_capture },
   'capture-sweep': { reach: show_sweep },

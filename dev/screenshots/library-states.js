@@ -2,7 +2,7 @@
 
 const FILLED = 'scenario=filled-library'
 const LONG_NAME = 'Multi-storey car park, level 3 west ramp'
-const BATCH = ['Old Chapel.wav', 'Grain Silo.aiff', 'demo.mp3', 'Old Chapel.wav', 'Ambisonic.wav', 'Steel Plate.wav']
+const BATCH = ['Old Chapel.wav', 'demo.mp3', 'Steel Plate.wav', 'Old Chapel.wav', 'Grain Silo.aiff', 'Ambisonic.wav']
 
 const scroll_to_text = (app, text) =>
   app.page.getByText(text, { exact: true }).last().evaluate((element) => element.scrollIntoView({ block: 'center' }))
@@ -67,7 +67,7 @@ export const LIBRARY_STATES = {
   'import-reading': { reach: pause_import_at(['Old Chapel.wav'], 'Reading the file') },
   'import-unsupported': { reach: import_until(['Ambisonic.wav'], 'Unsupported file') },
   'import-shortened': { reach: import_until(['Grain Silo.aiff'], 'Review') },
-  'import-several': { reach: pause_import_at(BATCH, 'Steel Plate.wav') },
+  'import-several': { reach: pause_import_at(BATCH, 'Grain Silo.aiff') },
   'import-several-finished': { reach: import_until(BATCH, 'Done') },
   settings: { reach: (app) => app.press_button('Settings') },
   'settings-write-error': {

@@ -5,9 +5,6 @@ export const TOUCH_TARGET = 44
 export const MAX_CONTENT_WIDTH = 600
 export const ICON_STROKE_WIDTH = 1.6
 
-// A swipe that starts this close to the left edge opens the drawer or goes back.
-export const EDGE_SWIPE_WIDTH = 24
-
 export const COLOR_TRANSITION_MS = 150
 export const GEOMETRY_TRANSITION_MS = 280
 

@@ -29,8 +29,10 @@ export const create_theme = ({ color_scheme, accent }) => {
     ...page_colors,
     color_scheme,
     accent: ACCENT_COLORS[accent][color_scheme],
+    success: ACCENT_COLORS.green[color_scheme],
     on_swatch: PAGE_COLORS.dark.on_accent,
     pressed: apply_opacity(page_colors.text, 0.12),
+    selection: apply_opacity(ACCENT_COLORS[accent][color_scheme], 0.3),
     scrim: apply_opacity(SHADE, 0.55),
     shadow: apply_opacity(SHADE, 0.35),
     display: create_display_theme(accent)

@@ -1,6 +1,8 @@
 // Text variants. The app applies the system text size itself, so that line heights are known before layout and the
 // room list can compute every row's offset. `max_scale` limits text that is already large or sits in fixed geometry.
 
+// PostScript names. The semibold file's family is renamed "CommitMono SemiBold": within one family, iOS would choose
+// the weight by the name's suffix, which is "Regular" for both.
 const REGULAR = 'CommitMono-400Regular'
 const SEMIBOLD = 'CommitMono-600Regular'
 const PIXEL = 'DepartureMono-Regular'
@@ -21,6 +23,7 @@ const TEXT_VARIANTS = {
   row_detail: { font: REGULAR, size: 13, line_height: 19, max_scale: 1.4 },
   input: { font: REGULAR, size: 17, line_height: 24 },
   heading: { font: SEMIBOLD, size: 19, line_height: 24, max_scale: 1.3 },
+  heading_small: { font: SEMIBOLD, size: 15, line_height: 19, max_scale: 1.3 },
   control: { font: REGULAR, size: 14, line_height: 20 },
   control_strong: { font: SEMIBOLD, size: 14, line_height: 20 },
   button_small: { font: SEMIBOLD, size: 12, line_height: 16, max_scale: 1.3, style: TRACKED_UPPERCASE },

@@ -45,6 +45,7 @@ export const launch_app = async ({ scenario_name, device = create_device(), os =
     text_size: create_simulated_text_size(),
     create_uuid: randomUUID,
     yield_to_event_loop: async () => {},
+    set_native_theme: () => {},
     notify_rooms_changed: async () => {},
     ...create_simulated_hardware({ scenario_name, create_audio_context: create_recording_audio_context })
   }

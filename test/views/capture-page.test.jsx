@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import {
   advance_time, choose_option, get_button, launch_app, press_button, restart_app, start_capture, wait_for_text
@@ -26,6 +26,13 @@ describe('before Start', () => {
   test('says that an external device is not corrected', async () => {
     await open_capture('usb-stereo')
     expect(screen.getByText(/no speaker or microphone correction/)).toBeOnTheScreen()
+  })
+
+  test('warns of a low volume until it is turned up', async () => {
+    const { audio } = await open_capture('low-volume')
+    expect(screen.getByText(/^The volume is low/)).toBeOnTheScreen()
+    await act(async () => audio.set_route({ volume: 0.9 }))
+    expect(screen.queryByText(/^The volume is low/)).toBeNull()
   })
 
   test('refuses a Bluetooth output for a tone', async () => {

@@ -1,6 +1,6 @@
-// Applies the appearance settings and the system text size to everything below, the status bar included.
+// Applies the appearance settings and the system text size to everything below, and to the system's own views.
 
-import { useMemo, useSyncExternalStore } from 'react'
+import { useEffect, useMemo, useSyncExternalStore } from 'react'
 import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native'
 import { createStore, useStore } from 'zustand'
 
@@ -11,12 +11,14 @@ import { TextScaleContext, ThemeContext } from '#views/hooks/use-theme.js'
 // Applies when the launch failed before the settings could be read.
 const DEFAULT_SETTINGS_STORE = { store: createStore(() => DEFAULT_SETTINGS) }
 
-export const ThemeProvider = ({ settings_store = DEFAULT_SETTINGS_STORE, text_size, children }) => {
+export const ThemeProvider = ({ settings_store = DEFAULT_SETTINGS_STORE, platform, children }) => {
+  const { text_size, set_native_theme } = platform
   const { theme: theme_setting, accent } = useStore(settings_store.store)
   const system_scheme = useColorScheme() === 'dark' ? 'dark' : 'light'
   const color_scheme = theme_setting === 'system' ? system_scheme : theme_setting
   const theme = useMemo(() => create_theme({ color_scheme, accent }), [color_scheme, accent])
   const text_scale = useSyncExternalStore(text_size.on_change, text_size.get_scale)
+  useEffect(() => set_native_theme(theme_setting), [set_native_theme, theme_setting])
 
   return (
     <ThemeContext value={theme}>

@@ -6,12 +6,12 @@ import { clamp, withTiming } from 'react-native-reanimated'
 import { useSafeAreaFrame } from 'react-native-safe-area-context'
 import { scheduleOnRN } from 'react-native-worklets'
 
-import { EDGE_SWIPE_WIDTH } from '#styles/metrics.js'
 import { GEOMETRY_TIMING } from '#views/hooks/use-presence.js'
 import { useServices } from '#views/hooks/use-services.js'
 
 import { usePageProgress } from './page-stack.jsx'
 
+const EDGE_WIDTH = 24
 const DRAG_THRESHOLD = 10
 const SCROLL_THRESHOLD = 16
 // A release completes the swipe if the finger, moving on for this long, would pass the middle of the screen.
@@ -24,7 +24,7 @@ export const useBackSwipe = ({ is_guarded, on_back }) => {
 
   return Gesture.Pan()
     .enabled(os === 'ios')
-    .hitSlop({ left: 0, width: EDGE_SWIPE_WIDTH })
+    .hitSlop({ left: 0, width: EDGE_WIDTH })
     .activeOffsetX(DRAG_THRESHOLD)
     .failOffsetY([-SCROLL_THRESHOLD, SCROLL_THRESHOLD])
     .onUpdate(({ translationX }) => {

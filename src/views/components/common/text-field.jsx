@@ -6,6 +6,7 @@ import { StyleSheet, TextInput, View } from 'react-native'
 
 import { TOUCH_TARGET } from '#styles/metrics.js'
 import { get_text_style } from '#styles/typography.js'
+import { useServices } from '#views/hooks/use-services.js'
 import { useTextScale, useTheme } from '#views/hooks/use-theme.js'
 
 import { IconButton } from './icon-button.jsx'
@@ -16,6 +17,8 @@ export const TextField = ({ label, value, on_change, on_focus_change, is_invalid
   const [is_focused, set_is_focused] = useState(false)
   // A line height shifts the text of a single-line input off centre on iOS.
   const { lineHeight, ...font_style } = get_text_style({ variant: 'input', text_scale: useTextScale() })
+  // iOS lightens the selection itself and uses the same colour for the caret; Android paints it as given.
+  const selection_color = useServices().os === 'ios' ? theme.accent : theme.selection
   const focus_color = is_focused ? theme.accent : theme.border
   const colors = { backgroundColor: theme.surface_elevated, borderColor: is_invalid ? theme.error : focus_color }
 
@@ -44,6 +47,8 @@ export const TextField = ({ label, value, on_change, on_focus_change, is_invalid
         keyboardAppearance={theme.color_scheme}
         placeholderTextColor={theme.text_secondary}
         cursorColor={theme.accent}
+        selectionColor={selection_color}
+        selectionHandleColor={theme.accent}
         style={[styles.input, font_style, { color: theme.text, minHeight: Math.max(TOUCH_TARGET, lineHeight) }]}
         {...input_props}
       />

@@ -32,6 +32,8 @@ const ADVICE = {
 const NOISY_ROOM_DBFS = -42
 // The lowest level of each interval is the steady noise, whatever happened in between.
 const NOISE_INTERVAL_MS = 600
+// Half of the system's volume range is already some 20 dB below the speaker's full level.
+const LOW_VOLUME = 0.5
 
 const ReadyReadout = () => {
   const noise_dbfs = useSampledLevel({ interval_ms: NOISE_INTERVAL_MS, combine: Math.min })
@@ -47,13 +49,20 @@ const StatusReadout = ({ permission, route_refusal }) => {
   return <ReadyReadout />
 }
 
+const get_notice = ({ method, route, route_refusal, has_external_device }) => {
+  if (route_refusal) return <Notice message={route_refusal} />
+  if (has_external_device) return <UncorrectedNotice />
+  const is_volume_low = method === 'tone' && route !== null && route.volume < LOW_VOLUME
+  return is_volume_low && <Notice message='The volume is low. Turn it up so that the tone fills the room.' />
+}
+
 export const IdleCapture = () => {
   const { capture_session } = useServices()
   const { method, permission, route, route_refusal, has_external_device } = useStore(capture_session.store)
   const show_error = useShowError()
   const set_method = (value) => capture_session.set_method(value).catch(show_error)
   const output_name = method === 'clap' ? 'Not used' : route?.output.name
-  const notice = route_refusal ? <Notice message={route_refusal} /> : has_external_device && <UncorrectedNotice />
+  const notice = get_notice({ method, route, route_refusal, has_external_device })
 
   return (
     <>

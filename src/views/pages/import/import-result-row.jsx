@@ -20,7 +20,7 @@ const describe_result = ({ outcome, file_name, room, warnings, error }) => {
   }
   const remark = warnings.includes(WARNINGS.truncated) ? 'Shortened to 20 s' : format_channels(room.channels)
   const detail = `RT60 ${format_rt60(room.rt60Sec)} s · ${remark}`
-  return { icon: Check, color: 'accent', title: room.name, detail }
+  return { icon: Check, color: 'success', title: room.name, detail }
 }
 
 export const ImportResultRow = memo(({ result }) => {

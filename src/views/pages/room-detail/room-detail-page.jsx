@@ -31,8 +31,11 @@ import { OctaveChart } from './octave-chart.jsx'
 import { RoomFacts } from './room-facts.jsx'
 import { RoomPreview } from './room-preview.jsx'
 
+const MAX_ONE_LINE_NAME_LENGTH = 24
+
 const RoomHeading = ({ room, on_rename }) => {
-  const name = <Text role='heading' variant='heading' numberOfLines={2} style={styles.name}>{room.name}</Text>
+  const variant = room.name.length > MAX_ONE_LINE_NAME_LENGTH ? 'heading_small' : 'heading'
+  const name = <Text role='heading' variant={variant} numberOfLines={2} style={styles.name}>{room.name}</Text>
   if (is_starter(room)) return name
   return (
     <Touchable aria-label={`Rename ${room.name}`} on_press={on_rename} style={styles.heading}>

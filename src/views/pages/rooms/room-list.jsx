@@ -3,6 +3,7 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from 'react'
 import { FlatList, StyleSheet } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { search_rooms } from '#core/rooms/room-names.js'
 import { is_starter } from '#core/rooms/starter-rooms.js'
@@ -28,7 +29,7 @@ const FIRST_ROOM_MESSAGE = (
   </EmptyMessage>
 )
 
-const get_footer = ({ rooms, items, query }) => {
+const get_empty_message = ({ rooms, items, query }) => {
   if (query === '') return rooms.every(is_starter) ? FIRST_ROOM_MESSAGE : null
   if (items.length > 0) return null
   return <EmptyMessage title='No rooms found' message={`No name matches “${query}”.\nTry another word.`} />
@@ -59,7 +60,8 @@ const useSingleOpenRow = () => {
   }, [])
 }
 
-export const RoomList = ({ rooms, missing_audio_ids, query, on_action }) => {
+export const RoomList = ({ rooms, missing_audio_ids, query, has_footer, on_action }) => {
+  const insets = useSafeAreaInsets()
   const list = useRef(null)
   const text_scale = useTextScale()
   const is_large_text = useIsLargeText()
@@ -91,11 +93,11 @@ export const RoomList = ({ rooms, missing_audio_ids, query, on_action }) => {
       getItemLayout={get_item_layout}
       initialNumToRender={INITIAL_ITEM_COUNT}
       windowSize={WINDOW_SIZE}
-      keyboardDismissMode='interactive'
+      keyboardDismissMode='on-drag'
       keyboardShouldPersistTaps='handled'
-      ListFooterComponent={get_footer({ rooms, items, query })}
-      ListFooterComponentStyle={styles.footer}
-      contentContainerStyle={styles.content}
+      ListFooterComponent={get_empty_message({ rooms, items, query })}
+      ListFooterComponentStyle={styles.empty_message}
+      contentContainerStyle={[styles.content, !has_footer && { paddingBottom: insets.bottom }]}
     />
   )
 }
@@ -103,5 +105,5 @@ export const RoomList = ({ rooms, missing_audio_ids, query, on_action }) => {
 const styles = StyleSheet.create({
   content: { ...CONTENT_COLUMN, flexGrow: 1 },
   header: { paddingHorizontal: MARGIN, paddingTop: 12 },
-  footer: { flexGrow: 1 }
+  empty_message: { flexGrow: 1 }
 })

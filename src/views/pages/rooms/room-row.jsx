@@ -92,7 +92,10 @@ export const RoomRow = memo(({ room, height, is_audio_missing, on_action, on_swi
       onAccessibilityAction={({ nativeEvent }) => run_action(nativeEvent.actionName)}
       style={styles.fill}
     >
-      <RowButton accessible={false} fill='background' on_press={() => run_action('activate')} style={styles.fill}>
+      <RowButton
+        accessible={false} importantForAccessibility='no'
+        fill='background' on_press={() => run_action('activate')} style={styles.fill}
+      >
         <RoomSummary room={room} is_audio_missing={is_audio_missing} />
       </RowButton>
     </View>

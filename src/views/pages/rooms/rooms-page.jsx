@@ -9,7 +9,6 @@ import { useCallback, useDeferredValue, useEffect, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 
-import { MARGIN } from '#styles/metrics.js'
 import { Button } from '#views/components/common/button.jsx'
 import { IconButton } from '#views/components/common/icon-button.jsx'
 import { TextField } from '#views/components/common/text-field.jsx'
@@ -19,7 +18,7 @@ import { useBackButton } from '#views/hooks/use-back-button.js'
 import { useOpenPage } from '#views/hooks/use-open-page.js'
 import { usePickFiles } from '#views/hooks/use-pick-files.js'
 import { useServices } from '#views/hooks/use-services.js'
-import { HEADER_PADDING, Screen, ScreenTitle } from '#views/layouts/screen.jsx'
+import { Screen, ScreenTitle } from '#views/layouts/screen.jsx'
 import { get_room_path, PATHS } from '#views/paths.js'
 
 import { LibraryNotice } from './library-notice.jsx'
@@ -81,20 +80,27 @@ export const RoomsPage = () => {
     set_dialog(<RoomDialog key={room.id} room={room} on_dismiss={() => set_dialog(null)} />)
   }, [open_page])
 
-  const header = query === null
-    ? <Toolbar can_search={rooms.length >= MIN_SEARCHABLE_ROOM_COUNT} on_search={() => set_query('')} />
-    : <SearchBar query={query} on_change={set_query} on_close={() => set_query(null)} />
+  const is_searching = query !== null
+  const header = is_searching
+    ? <SearchBar query={query} on_change={set_query} on_close={() => set_query(null)} />
+    : <Toolbar can_search={rooms.length >= MIN_SEARCHABLE_ROOM_COUNT} on_search={() => set_query('')} />
   const open_capture = () => open_page(PATHS.capture)
   const footer = <Button label='Capture' icon={Mic} kind='primary' size='large' on_press={open_capture} />
 
   return (
-    <Screen header={header} footer={footer} overlay={dialog}>
+    <Screen header={header} footer={!is_searching && footer} overlay={dialog}>
       <LibraryNotice recovered_count={recovered_count} index_error={index_error} />
-      <RoomList rooms={rooms} missing_audio_ids={missing_audio_ids} query={list_query} on_action={run_row_action} />
+      <RoomList
+        rooms={rooms}
+        missing_audio_ids={missing_audio_ids}
+        query={list_query}
+        has_footer={!is_searching}
+        on_action={run_row_action}
+      />
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
-  search_field: { flex: 1, marginRight: MARGIN - HEADER_PADDING }
+  search_field: { flex: 1, borderWidth: 0, backgroundColor: 'transparent' }
 })

@@ -7,7 +7,7 @@ import DrawerLayout, { DrawerType } from 'react-native-gesture-handler/Reanimate
 import { useSafeAreaFrame } from 'react-native-safe-area-context'
 import { useLocation } from 'react-router-native'
 
-import { EDGE_SWIPE_WIDTH, TOUCH_TARGET } from '#styles/metrics.js'
+import { MARGIN, TOUCH_TARGET } from '#styles/metrics.js'
 import { useBackButton } from '#views/hooks/use-back-button.js'
 import { useOpenPage } from '#views/hooks/use-open-page.js'
 import { useTheme } from '#views/hooks/use-theme.js'
@@ -16,6 +16,8 @@ import { PATHS } from '#views/paths.js'
 import { SettingsPanel } from './settings-panel.jsx'
 
 const MAX_DRAWER_WIDTH = 328
+// Any movement within the edge starts the drawer's gesture, so the edge must end before the Settings button's icon.
+const EDGE_WIDTH = MARGIN
 
 export const SettingsDrawer = ({ children }) => {
   const theme = useTheme()
@@ -28,10 +30,8 @@ export const SettingsDrawer = ({ children }) => {
   useBackButton(is_open && close_drawer)
 
   useEffect(() => {
-    if (!is_open) return
-    const { openDrawer, closeDrawer } = drawer.current
-    openDrawer()
-    return () => closeDrawer()
+    if (is_open) drawer.current.openDrawer()
+    else drawer.current.closeDrawer()
   }, [is_open])
 
   const render_panel = () => (
@@ -45,7 +45,7 @@ export const SettingsDrawer = ({ children }) => {
       ref={drawer}
       drawerType={DrawerType.FRONT}
       drawerWidth={Math.min(MAX_DRAWER_WIDTH, width - TOUCH_TARGET)}
-      edgeWidth={EDGE_SWIPE_WIDTH}
+      edgeWidth={EDGE_WIDTH}
       drawerBackgroundColor={theme.background}
       overlayColor={theme.scrim}
       renderNavigationView={render_panel}
