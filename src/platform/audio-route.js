@@ -1,4 +1,4 @@
-// The microphone and the speaker in use.
+// The microphone and the speaker in use, and the output volume.
 
 import { Platform } from 'react-native'
 
@@ -36,14 +36,10 @@ const select_port = ({ native_ports, priority, role_name }) => {
 }
 
 export const get_route = async () => {
-  const { inputs, outputs } = await device_module.getRoute()
+  const { inputs, outputs, volume } = await device_module.getRoute()
   return {
     input: select_port({ native_ports: inputs, priority: INPUT_PRIORITY, role_name: 'Microphone' }),
-    output: select_port({ native_ports: outputs, priority: OUTPUT_PRIORITY, role_name: 'Speaker' }) ?? NO_OUTPUT
+    output: select_port({ native_ports: outputs, priority: OUTPUT_PRIORITY, role_name: 'Speaker' }) ?? NO_OUTPUT,
+    volume
   }
-}
-
-export const on_route_change = (listener) => {
-  const subscription = device_module.addListener('onRouteChange', () => listener())
-  return () => subscription.remove()
 }

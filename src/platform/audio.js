@@ -2,8 +2,9 @@
 
 import { AudioManager } from 'react-native-audio-api'
 
-import { get_route, on_route_change } from './audio-route.js'
+import { get_route } from './audio-route.js'
 import { create_session_opener, start_context } from './audio-session.js'
+import { device_module } from './device-module.js'
 import { start_microphone } from './microphone.js'
 
 // Measurement mode turns off gain control and filtering. Wireless outputs stay routed so that the app can refuse them
@@ -15,6 +16,14 @@ const MEASUREMENT_OPTIONS = {
 }
 const PLAYBACK_OPTIONS = { iosCategory: 'playback', iosMode: 'default', iosOptions: [] }
 
+const on_route_change = (listener) => {
+  const subscriptions = [
+    device_module.addListener('onRouteChange', () => listener()),
+    AudioManager.addSystemEventListener('volumeChange', () => listener())
+  ]
+  return () => subscriptions.forEach((subscription) => subscription.remove())
+}
+
 const on_interruption = (listener) => {
   const subscription = AudioManager.addSystemEventListener('interruption', ({ type }) => {
     if (type === 'began') listener()
@@ -24,6 +33,7 @@ const on_interruption = (listener) => {
 
 export const create_audio = () => {
   const open_session = create_session_opener()
+  AudioManager.observeVolumeChanges(true)
 
   const open_microphone = ({ on_audio, on_error }) => open_session({
     options: MEASUREMENT_OPTIONS,

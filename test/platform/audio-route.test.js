@@ -1,19 +1,21 @@
+import { emit_audio_event } from './support/native-audio.js'
 import { device_events, native_device } from './support/native-modules.js'
 import { create_phone } from './support/phone.js'
 
 const get_route = ({ os, input_types = [], output_types = [] }) => {
   const create_port = (nativeType) => ({ id: `id-${nativeType}`, name: 'Device', nativeType })
   native_device.getRoute.mockResolvedValue({
-    inputs: input_types.map(create_port), outputs: output_types.map(create_port)
+    inputs: input_types.map(create_port), outputs: output_types.map(create_port), volume: 0.5
   })
   return create_phone(os).audio.get_route()
 }
 
 describe('on iOS', () => {
-  test('the route has each port\'s id, name and type', async () => {
+  test('the route has each port\'s id, name and type, and the volume', async () => {
     expect(await get_route({ os: 'ios', input_types: ['USBAudio'], output_types: ['Speaker'] })).toEqual({
       input: { id: 'id-USBAudio', name: 'Device', type: 'usb' },
-      output: { id: 'id-Speaker', name: 'Device', type: 'builtin' }
+      output: { id: 'id-Speaker', name: 'Device', type: 'builtin' },
+      volume: 0.5
     })
   })
 
@@ -54,21 +56,26 @@ describe('among Android\'s connected devices', () => {
 })
 
 describe('a route listener', () => {
-  test('is called without a payload', () => {
+  const change_route_and_volume = () => {
+    device_events.emit('onRouteChange')
+    emit_audio_event({ name: 'volumeChange', payload: { value: 0.25 } })
+  }
+
+  test('hears changes of the route and of the volume, without a payload', () => {
     const listener = jest.fn()
     create_phone().audio.on_route_change(listener)
 
-    device_events.emit('onRouteChange', {})
+    change_route_and_volume()
 
-    expect(listener.mock.calls).toEqual([[]])
+    expect(listener.mock.calls).toEqual([[], []])
   })
 
-  test('is not called after unsubscribing', () => {
+  test('hears neither after unsubscribing', () => {
     const listener = jest.fn()
     const unsubscribe = create_phone().audio.on_route_change(listener)
 
     unsubscribe()
-    device_events.emit('onRouteChange', {})
+    change_route_and_volume()
 
     expect(listener).not.toHaveBeenCalled()
   })

@@ -29,7 +29,8 @@ export const native_session = create_fake_module({
   install: () => {},
   setAudioSessionOptions: () => {},
   setAudioSessionActivity: async () => {},
-  observeAudioInterruptions: () => {}
+  observeAudioInterruptions: () => {},
+  observeVolumeChanges: () => {}
 })
 const native_param = { checkCurveExclusion: () => ({ status: 'success' }), setValueAtTime: () => {} }
 export const native_source = create_fake_module({ setBuffer: () => {}, connect: () => {}, start: () => {} })

@@ -182,7 +182,7 @@ test.each([
   ['backgrounding', 'stopped', PORTS.speaker, ({ app_state }) => app_state.set_state('background')],
   ['unplugging headphones', 'stopped', PORTS.headphones, ({ audio }) => audio.set_route({ output: PORTS.speaker })],
   ['plugging in headphones', 'playing', PORTS.speaker, ({ audio }) => audio.set_route({ output: PORTS.headphones })],
-  ['a route event with the same ports', 'playing', PORTS.headphones, ({ audio }) => audio.set_route({})],
+  ['a volume change', 'playing', PORTS.headphones, ({ audio }) => audio.set_route({ volume: 0.3 })],
   ['the inactive state', 'playing', PORTS.speaker, ({ app_state }) => app_state.set_state('inactive')]
 ])('%s leaves the preview %s', async (_, expected_status, output, emit_event) => {
   const harness = create_player()
