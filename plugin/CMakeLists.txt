@@ -33,3 +33,10 @@ if(AFTERROOM_BUILD_BENCHMARK)
 endif()
 
 include(instance.cmake)
+
+# Compiling is most of a test run, which needs four builds.
+if(AFTERROOM_BUILD_TESTS)
+  target_compile_options(afterroom_test_main PUBLIC -O0)
+  target_compile_options(afterroom_third_party PRIVATE -O0)
+  target_precompile_headers(afterroom_engine PUBLIC <algorithm> <atomic> <cmath> <functional> <memory> <random> <span>)
+endif()

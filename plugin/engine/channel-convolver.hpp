@@ -18,7 +18,7 @@ class ChannelConvolver {
   ChannelConvolver(const ImpulseTaps& taps, std::span<const LevelLayout> layouts, std::span<const Fft> ffts,
                    double sample_rate);
 
-  // Overwrites `output`. length_percent is read at frame 0 and whenever the largest level starts a block.
+  // Overwrites `output`. length_percent, within LENGTH_RANGE, is read whenever the largest level starts a block.
   void process(const float* input, float* output, std::size_t frame_count, float length_percent);
 
   // Takes constant time: no level reads input from before frame 0, so no buffer needs clearing.

@@ -10,8 +10,8 @@ constexpr double LENGTH_FADE_SEC = 0.05;
 
 }  // namespace
 
-ImpulseTaps::ImpulseTaps(std::span<const float> samples, float gain, double sample_rate)
-    : samples_(samples), gain_(gain), max_fade_count_(std::lround(LENGTH_FADE_SEC * sample_rate)) {}
+ImpulseTaps::ImpulseTaps(std::span<const float> samples, double sample_rate)
+    : samples_(samples), max_fade_count_(std::lround(LENGTH_FADE_SEC * sample_rate)) {}
 
 std::size_t ImpulseTaps::get_kept_count(float length_percent) const {
   return std::max(1L, std::lround(static_cast<double>(get_count()) * length_percent / 100));
@@ -31,11 +31,10 @@ void ImpulseTaps::copy_taps(std::ptrdiff_t first_tap, std::size_t kept_count, fl
   const int fade_index = get_index(fade_start);
   const int end_index = get_index(kept_count);
   const int silent_index = static_cast<int>(kept_count - 1 - first_tap);
-  const float gain = gain_ * scale;
   const float fade_count = static_cast<float>(kept_count - fade_start);
 
   std::fill(destination.begin(), destination.end(), 0.0f);
-  for (int index = start_index; index < end_index; ++index) destination[index] = gain * samples_[first_tap + index];
+  for (int index = start_index; index < end_index; ++index) destination[index] = scale * samples_[first_tap + index];
   for (int index = fade_index; index < end_index; ++index) {
     destination[index] *= static_cast<float>(silent_index - index) / fade_count;
   }

@@ -12,7 +12,7 @@ namespace afterroom {
 class ImpulseTaps {
  public:
   // `samples` is not copied and must outlive this object.
-  ImpulseTaps(std::span<const float> samples, float gain, double sample_rate);
+  ImpulseTaps(std::span<const float> samples, double sample_rate);
 
   std::size_t get_count() const { return samples_.size(); }
   std::size_t get_max_fade_count() const { return max_fade_count_; }
@@ -23,13 +23,12 @@ class ImpulseTaps {
   // The first tap that differs from the full impulse's when kept_count taps are kept.
   std::size_t get_fade_start(std::size_t kept_count) const;
 
-  // Fills `destination` with the taps from first_tap on, shortened to kept_count, times the gain and `scale`. Taps
+  // Fills `destination` with the taps from first_tap on, shortened to kept_count, times `scale`. Taps
   // before 0 and from kept_count on are 0.
   void copy_taps(std::ptrdiff_t first_tap, std::size_t kept_count, float scale, std::span<float> destination) const;
 
  private:
   std::span<const float> samples_;
-  float gain_;
   std::size_t max_fade_count_;
 };
 

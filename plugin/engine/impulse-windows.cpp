@@ -3,6 +3,8 @@
 #include <algorithm>
 #include <utility>
 
+#include "engine/parameters.hpp"
+
 namespace afterroom {
 namespace {
 
@@ -27,8 +29,16 @@ ImpulseWindows::ImpulseWindows(const LevelLayout& layout, const ImpulseTaps& tap
 ImpulseWindows::Selection ImpulseWindows::create_selection() const {
   // A window reaches the fade if it starts within it or up to two blocks before it.
   const std::size_t max_faded_count = taps_.get_max_fade_count() / layout_.block_size + 3;
-  return {.faded_spectra = SpectrumArray(std::min(max_faded_count, layout_.window_count), layout_.block_size),
+  const std::size_t min_kept_count = taps_.get_kept_count(LENGTH_RANGE.minimum_percent);
+  const std::size_t reachable_count = layout_.window_count - count_unfaded_windows(min_kept_count);
+  return {.faded_spectra = SpectrumArray(std::min(max_faded_count, reachable_count), layout_.block_size),
           .windows = std::vector<ComplexVector*>(layout_.window_count)};
+}
+
+std::size_t ImpulseWindows::count_unfaded_windows(std::size_t kept_count) const {
+  const std::ptrdiff_t fade_start = taps_.get_fade_start(kept_count);
+  const std::ptrdiff_t window_size = 2 * layout_.block_size;
+  return count_windows_before(layout_, fade_start - window_size + 1);
 }
 
 void ImpulseWindows::select_lengths(const LengthChange& change) {
@@ -45,10 +55,7 @@ void ImpulseWindows::select_lengths(const LengthChange& change) {
 
 void ImpulseWindows::select_length(std::size_t kept_count, Selection& selection) {
   const std::size_t window_count = count_windows_before(layout_, kept_count);
-  const std::ptrdiff_t fade_start = taps_.get_fade_start(kept_count);
-  const std::ptrdiff_t window_size = 2 * layout_.block_size;
-  const std::size_t shared_count =
-      kept_count == taps_.get_count() ? window_count : count_windows_before(layout_, fade_start - window_size + 1);
+  const std::size_t shared_count = kept_count == taps_.get_count() ? window_count : count_unfaded_windows(kept_count);
 
   selection.kept_count = kept_count;
   selection.pending_count = window_count - shared_count;

@@ -43,6 +43,7 @@ class ImpulseWindows {
   };
 
   Selection create_selection() const;
+  std::size_t count_unfaded_windows(std::size_t kept_count) const;
   void select_length(std::size_t kept_count, Selection& selection);
   void transform_window(StepRunner& runner, std::size_t window_index, std::size_t kept_count, std::span<float> scratch,
                         ComplexVector* spectrum) const;

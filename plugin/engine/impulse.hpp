@@ -8,10 +8,9 @@
 namespace afterroom {
 
 struct Impulse {
-  // One or two channels of equal length and finite samples, at the host's sample rate. Empty means "no room".
+  // One or two channels of equal length and finite samples, at the host's sample rate and with the wet gain applied.
+  // Empty means "no room".
   std::vector<std::vector<float>> channels;
-  // Linear gain of the wet signal.
-  float gain = 1;
 
   std::size_t get_frame_count() const { return channels.empty() ? 0 : channels.front().size(); }
 };

@@ -1,5 +1,6 @@
 #include "engine/mixer.hpp"
 
+#include <array>
 #include <cmath>
 #include <numbers>
 #include <utility>

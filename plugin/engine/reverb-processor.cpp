@@ -1,6 +1,7 @@
 #include "engine/reverb-processor.hpp"
 
 #include <algorithm>
+#include <array>
 #include <atomic>
 #include <cmath>
 #include <optional>
@@ -31,7 +32,6 @@ struct ReverbProcessor::State {
   AutomatedParameter length{LENGTH_RANGE};
   std::atomic<bool> is_bypassed = false;
   std::atomic<bool> is_reset_requested = false;
-  std::atomic<double> tail_time_sec = 0;
 
   // Set by prepare().
   double sample_rate = 0;
@@ -85,13 +85,10 @@ void ReverbProcessor::prepare(double sample_rate, std::size_t max_frame_count) {
   state_->mixer.emplace(sample_rate);
   state_->events.clear();
   state_->events.reserve(max_frame_count);
-  state_->tail_time_sec = 0;
 }
 
 void ReverbProcessor::set_impulse(Impulse impulse, Transition transition) {
-  const double duration_sec = static_cast<double>(impulse.get_frame_count()) / state_->sample_rate;
   state_->switcher->submit_impulse(std::move(impulse), transition == Transition::immediate);
-  state_->tail_time_sec = duration_sec;
 }
 
 bool ReverbProcessor::release_retired_engines() {
@@ -110,11 +107,7 @@ void ReverbProcessor::set_bypassed(bool is_bypassed) noexcept AFTERROOM_NONBLOCK
   state_->is_bypassed = is_bypassed;
 }
 
-bool ReverbProcessor::is_bypassed() const noexcept AFTERROOM_NONBLOCKING { return state_->is_bypassed; }
-
 void ReverbProcessor::reset() noexcept AFTERROOM_NONBLOCKING { state_->is_reset_requested = true; }
-
-double ReverbProcessor::get_tail_time_sec() const noexcept AFTERROOM_NONBLOCKING { return state_->tail_time_sec; }
 
 void ReverbProcessor::schedule_event(const ParameterEvent& event) noexcept AFTERROOM_NONBLOCKING {
   std::vector<ParameterEvent>& events = state_->events;

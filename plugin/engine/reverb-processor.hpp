@@ -42,26 +42,23 @@ class ReverbProcessor {
   bool release_retired_engines();
 
   // Any thread. Values are clamped. Changes are smoothed, except before the first frame that follows prepare(),
-  // reset() or an immediate transition. get_parameter() also reflects the latest scheduled event.
+  // reset() or an immediate transition. get_parameter() also reflects the latest rendered event.
   void set_parameter(Parameter parameter, float percent) noexcept AFTERROOM_NONBLOCKING;
   float get_parameter(Parameter parameter) const noexcept AFTERROOM_NONBLOCKING;
 
   // Any thread. Bypass fades to the input at unity gain.
   void set_bypassed(bool is_bypassed) noexcept AFTERROOM_NONBLOCKING;
-  bool is_bypassed() const noexcept AFTERROOM_NONBLOCKING;
 
   // Any thread. The next process() call starts with no tail.
   void reset() noexcept AFTERROOM_NONBLOCKING;
-
-  // Any thread. The duration of the latest impulse at full Length, so automation does not change it. 0 for none.
-  double get_tail_time_sec() const noexcept AFTERROOM_NONBLOCKING;
 
   // Render thread. Queues an event for the next process() call. Call in order of frame_offset, any number of times.
   void schedule_event(const ParameterEvent& event) noexcept AFTERROOM_NONBLOCKING;
 
   // Render thread, after prepare(). Layouts are 1 to 1, 1 to 2 and 2 to 2 channels; a mono output plays the impulse's
   // first channel. frame_count is 0 to max_frame_count and may differ on every call. Outputs may be the same buffers
-  // as inputs and need no alignment. NaN and infinite input samples count as 0, in the dry signal too.
+  // as inputs and need no alignment. NaN and infinite input samples count as 0, in the dry signal too. The tail is as
+  // long as the impulse.
   void process(std::span<const float* const> inputs, std::span<float* const> outputs,
                std::size_t frame_count) noexcept AFTERROOM_NONBLOCKING;
 

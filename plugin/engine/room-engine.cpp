@@ -11,7 +11,7 @@ RoomEngine::RoomEngine(Impulse impulse, double sample_rate) : impulse_(std::move
   const std::vector<LevelLayout> layouts = plan_levels(impulse_.get_frame_count());
   for (const LevelLayout& layout : layouts) ffts_.emplace_back(layout.block_size);
   for (const std::vector<float>* samples : {&impulse_.channels.front(), &impulse_.channels.back()}) {
-    convolvers_.emplace_back(ImpulseTaps(*samples, impulse_.gain, sample_rate), layouts, ffts_, sample_rate);
+    convolvers_.emplace_back(ImpulseTaps(*samples, sample_rate), layouts, ffts_, sample_rate);
   }
 }
 

@@ -51,18 +51,14 @@ TEST_CASE("random impulse lengths and block sizes match direct convolution") {
 }
 
 TEST_CASE("a 20 s impulse matches direct convolution") {
-  const Samples impulse = create_sparse_noise(20 * SAMPLE_RATE, 1);
-  const Samples input = create_noise(23 * SAMPLE_RATE, 2);
-  const Samples expected = convolve_directly(impulse, input, input.size());
-  TestHost host({impulse});
-  host.block_sizes = VARYING_BLOCK_SIZES;
-  CHECK(get_error_db(host.render_mono(input), expected) < MAX_ERROR_DB);
-}
-
-TEST_CASE("the impulse's gain scales the wet signal") {
-  TestHost host({});
-  host.processor.set_impulse({.channels = {{0, 0.5f}}, .gain = 3}, Transition::immediate);
-  CHECK(host.render_mono({1, 2, 0}) == Samples{0, 1.5f, 3});
+  for (const std::size_t sample_rate : {48000, 96000}) {
+    CAPTURE(sample_rate);
+    const Samples impulse = create_sparse_noise(20 * sample_rate, 1);
+    const Samples input = create_noise(22 * sample_rate, 2);
+    TestHost host({impulse}, sample_rate);
+    host.block_sizes = VARYING_BLOCK_SIZES;
+    CHECK(get_error_db(host.render_mono(input), convolve_directly(impulse, input, input.size())) < MAX_ERROR_DB);
+  }
 }
 
 }  // namespace afterroom::test

@@ -12,7 +12,7 @@ namespace {
 constexpr std::size_t FADE_FRAME_COUNT = SAMPLE_RATE / 20;
 
 // From impulses that only the smallest levels reach to one with two tail levels.
-constexpr std::array<std::size_t, 5> TAP_COUNTS{100, 1500, 20000, 40000, 300000};
+constexpr std::array<std::size_t, 5> TAP_COUNTS{100, 1500, 15000, 40000, 460000};
 
 }  // namespace
 
@@ -74,7 +74,7 @@ TEST_CASE("random jumps of Length do not click") {
     TestHost host({create_decay(tap_count, 2)});
     host.block_sizes = VARYING_BLOCK_SIZES;
     host.before_block = [&](std::size_t) { host.processor.set_parameter(Parameter::length, 10 + generator() % 91); };
-    CHECK(get_artefact_dbfs(host.render_mono(create_sine(tap_count + SAMPLE_RATE)), 2000) < MAX_ARTEFACT_DBFS);
+    CHECK(get_artefact_dbfs(host.render_mono(create_sine(tap_count + SAMPLE_RATE))) < MAX_ARTEFACT_DBFS);
   }
 }
 

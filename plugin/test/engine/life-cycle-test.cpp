@@ -1,4 +1,4 @@
-// prepare, reset and the tail time.
+// Preparing and resetting.
 
 #include <doctest/doctest.h>
 
@@ -35,28 +35,19 @@ TEST_CASE("a reset during a crossfade plays only the new room") {
   CHECK(host.render_mono({1}) == Samples{2});
 }
 
-TEST_CASE("the tail time is the duration of the whole impulse, whatever Length is") {
-  TestHost host({Samples(22050)}, 44100);
-  host.processor.set_parameter(Parameter::length, 10);
-  CHECK(host.processor.get_tail_time_sec() == 0.5);
-}
-
 TEST_CASE("prepare drops the impulse") {
   TestHost host({Samples{2}});
   host.processor.prepare(96000, 512);
-  CHECK(host.processor.get_tail_time_sec() == 0);
   CHECK(host.render_mono({1}) == Samples{1});
 }
 
-TEST_CASE("prepare keeps the parameters and bypass") {
+TEST_CASE("prepare keeps Mix and Length") {
   ReverbProcessor processor;
   processor.set_parameter(Parameter::mix, 50);
   processor.set_parameter(Parameter::length, 60);
-  processor.set_bypassed(true);
   processor.prepare(SAMPLE_RATE, MAX_FRAME_COUNT);
   CHECK(processor.get_parameter(Parameter::mix) == 50);
   CHECK(processor.get_parameter(Parameter::length) == 60);
-  CHECK(processor.is_bypassed());
 }
 
 }  // namespace afterroom::test

@@ -68,14 +68,14 @@ TEST_CASE("jumps of Mix between 0 and 100 do not click") {
   TestHost host({Samples{-1}});
   host.block_sizes = {1001};
   host.before_block = [&](std::size_t frame) { host.processor.set_parameter(Parameter::mix, frame % 2 * 100); };
-  CHECK(get_artefact_dbfs(host.render_mono(create_sine(SAMPLE_RATE)), 500) < MAX_ARTEFACT_DBFS);
+  CHECK(get_artefact_dbfs(host.render_mono(create_sine(SAMPLE_RATE))) < MAX_ARTEFACT_DBFS);
 }
 
 TEST_CASE("switching bypass does not click") {
   TestHost host({Samples{-1}});
   host.block_sizes = {1001};
   host.before_block = [&](std::size_t frame) { host.processor.set_bypassed(frame % 2 == 1); };
-  CHECK(get_artefact_dbfs(host.render_mono(create_sine(SAMPLE_RATE)), 500) < MAX_ARTEFACT_DBFS);
+  CHECK(get_artefact_dbfs(host.render_mono(create_sine(SAMPLE_RATE))) < MAX_ARTEFACT_DBFS);
 }
 
 }  // namespace afterroom::test

@@ -54,14 +54,16 @@ TEST_CASE("of several rooms chosen during a crossfade, the last one is heard") {
 TEST_CASE("changing room every 100 ms while Length falls does not click") {
   const std::array rooms{Impulse{{create_decay(20000, 1)}}, Impulse{{create_decay(70000, 2)}}, Impulse{},
                          create_gain_impulse(-1), Impulse{{create_decay(500, 3)}}};
-  constexpr std::size_t INTERVAL_FRAME_COUNT = SAMPLE_RATE / 10;
+  // Slightly more than 100 ms, so that the changes meet the sine at different phases.
+  constexpr std::size_t INTERVAL_FRAME_COUNT = 4810;
   TestHost host({});
+  host.block_sizes = {INTERVAL_FRAME_COUNT / 10};
   host.processor.schedule_event({.parameter = Parameter::length, .percent = 10, .ramp_frame_count = 2 * SAMPLE_RATE});
   host.before_block = [&](std::size_t frame) {
     if (frame % INTERVAL_FRAME_COUNT != 0) return;
     host.processor.set_impulse(rooms[frame / INTERVAL_FRAME_COUNT % rooms.size()], Transition::crossfade);
   };
-  CHECK(get_artefact_dbfs(host.render_mono(create_sine(2 * SAMPLE_RATE)), 2000) < MAX_ARTEFACT_DBFS);
+  CHECK(get_artefact_dbfs(host.render_mono(create_sine(2 * SAMPLE_RATE))) < MAX_ARTEFACT_DBFS);
 }
 
 TEST_CASE("the old engine is released only after its fade has ended") {

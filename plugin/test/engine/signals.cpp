@@ -77,7 +77,8 @@ Samples create_sine(std::size_t frame_count) {
   const double amplitude = std::pow(10, -12.0 / 20);
   Samples samples(frame_count);
   for (std::size_t index = 0; index < frame_count; ++index) {
-    samples[index] = amplitude * std::sin(2 * pi * 220 * index / SAMPLE_RATE);
+    const double fade_gain = (1 - std::cos(pi * std::min(1.0, index / (0.02 * SAMPLE_RATE)))) / 2;
+    samples[index] = fade_gain * amplitude * std::sin(2 * pi * 220 * index / SAMPLE_RATE);
   }
   return samples;
 }
@@ -107,11 +108,11 @@ double get_error_db(SampleSpan actual, SampleSpan expected, std::size_t first_fr
   return 20 * std::log10(peak / std::sqrt(get_energy(expected) / expected.size()));
 }
 
-double get_artefact_dbfs(SampleSpan samples, std::size_t first_frame) {
+double get_artefact_dbfs(SampleSpan samples) {
   // An eighth-order Butterworth filter.
   std::vector<double> filtered(samples.begin(), samples.end());
   for (const int pole : {1, 3, 5, 7}) apply_high_pass(filtered, 5000, 0.5 / std::cos(pole * pi / 16));
-  return 20 * std::log10(get_peak(first_frame, filtered.size(), [&](auto index) { return filtered[index]; }));
+  return 20 * std::log10(get_peak(0, filtered.size(), [&](auto index) { return filtered[index]; }));
 }
 
 }  // namespace afterroom::test

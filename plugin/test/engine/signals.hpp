@@ -24,7 +24,7 @@ Samples create_decay(std::size_t frame_count, unsigned seed);
 
 Samples create_unit_impulse(std::size_t frame_count);
 
-// 220 Hz at -12 dBFS.
+// 220 Hz at -12 dBFS. It fades in over 20 ms, so that its onset is no click.
 Samples create_sine(std::size_t frame_count);
 
 // The first frame_count samples of the convolution. Zeros in `a` cost nothing.
@@ -36,7 +36,7 @@ Samples shorten_impulse(SampleSpan impulse, std::size_t kept_count, std::size_t 
 // The largest difference from first_frame on, relative to the RMS level of all of `expected`.
 double get_error_db(SampleSpan actual, SampleSpan expected, std::size_t first_frame = 0);
 
-// The peak above 5 kHz from first_frame on: with a low sine as input, everything there is an artefact.
-double get_artefact_dbfs(SampleSpan samples, std::size_t first_frame);
+// The peak above 5 kHz: with a low sine as input, everything there is an artefact.
+double get_artefact_dbfs(SampleSpan samples);
 
 }  // namespace afterroom::test
