@@ -7,7 +7,7 @@
 namespace afterroom {
 
 // The pass-band error is under -80 dB for an impulse that starts quietly. The worst case, a lone tap in the first
-// frames, changes in loudness by under 0.1 dB (0.3 dB below 44.1 kHz, where the filter rings at audible frequencies).
+// frames, changes in loudness by under 0.1 dB at a `sample_rate` of 22.05 kHz or more.
 // Returns `impulse` unchanged when it is at `sample_rate` already.
 Audio resample_impulse(Audio impulse, double sample_rate);
 

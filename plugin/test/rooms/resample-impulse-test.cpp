@@ -53,19 +53,12 @@ TEST_CASE("resampling keeps gain and timing to within -80 dB") {
   }
 }
 
-TEST_CASE("an impulse that peaks on its first frame keeps its loudness within 0.1 dB") {
+TEST_CASE("an impulse that peaks in its first frames keeps its loudness within 0.1 dB") {
   for (const double sample_rate : HOST_RATES) {
-    CAPTURE(sample_rate);
-    CHECK(std::abs(get_loudness_db(resample_single_tap(0, sample_rate))) < 0.1);
-  }
-}
-
-TEST_CASE("a peak just after the first frame keeps its loudness within 0.1 dB, or 0.3 dB below 44.1 kHz") {
-  for (const double sample_rate : HOST_RATES) {
-    for (const std::size_t frame : {1, 2, 3, 5, 10}) {
+    for (std::size_t frame = 0; frame <= 10; ++frame) {
       CAPTURE(sample_rate);
       CAPTURE(frame);
-      CHECK(std::abs(get_loudness_db(resample_single_tap(frame, sample_rate))) < (sample_rate < 44100 ? 0.3 : 0.1));
+      CHECK(std::abs(get_loudness_db(resample_single_tap(frame, sample_rate))) < 0.1);
     }
   }
 }
