@@ -1,9 +1,9 @@
 #include "state/plugin-state.hpp"
 
+#include <charconv>
 #include <cstdint>
 #include <iomanip>
-#include <limits>
-#include <locale>
+#include <iterator>
 #include <sstream>
 
 #include "rooms/json-object.hpp"
@@ -41,6 +41,12 @@ std::string quote_json_string(std::string_view text) {
   return quoted.str();
 }
 
+// The shortest text that reads back as `number`.
+std::string format_json_number(float number) {
+  char text[32];
+  return std::string(text, std::to_chars(text, std::end(text), number).ptr);
+}
+
 std::optional<RoomFiles> split_embedded_files(const JsonObject& header, std::string_view payload) {
   if (payload.empty()) return RoomFiles{};
 
@@ -57,12 +63,10 @@ std::optional<RoomFiles> split_embedded_files(const JsonObject& header, std::str
 
 std::string encode_state_fields(const PluginState& state) {
   std::ostringstream fields;
-  fields.imbue(std::locale::classic());
-  fields.precision(std::numeric_limits<float>::max_digits10);
   fields << R"("roomId":)" << quote_json_string(state.room_id);
   fields << R"(,"roomNameSnapshot":)" << quote_json_string(state.room_name);
-  fields << R"(,"mix":)" << state.mix_percent;
-  fields << R"(,"length":)" << state.length_percent;
+  fields << R"(,"mix":)" << format_json_number(state.mix_percent);
+  fields << R"(,"length":)" << format_json_number(state.length_percent);
   fields << R"(,"irHash":)" << quote_json_string(state.ir_hash);
   return fields.str();
 }

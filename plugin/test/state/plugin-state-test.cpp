@@ -37,6 +37,12 @@ TEST_CASE("fractional parameters survive exactly") {
   CHECK(decode_state(encode_state(state)).value().mix_percent == state.mix_percent);
 }
 
+TEST_CASE("a fractional parameter is written without rounding noise") {
+  PluginState state = create_state();
+  state.mix_percent = 33.3f;
+  CHECK(encode_state(state).find(R"("mix":33.3,)") != std::string::npos);
+}
+
 TEST_CASE("parameters out of range are clamped") {
   const PluginState state = decode_parameters(R"("formatVersion":1,"mix":1e300,"length":-5)").value();
   CHECK(state.mix_percent == 100);
