@@ -11,6 +11,12 @@ bool is_room_of_state(const Room& room, const PluginState& state) {
   return room.id == state.room_id && room.ir_hash == state.ir_hash;
 }
 
+// irHash is only a field of the JSON file, so damaged samples show only in a comparison with the embedded copy.
+bool can_replace_embedded(const StoredRoom& stored, const PluginState& state) {
+  const std::string_view embedded_wav = state.embedded_files.wav;
+  return is_room_of_state(stored.room, state) && (embedded_wav.empty() || embedded_wav == stored.wav);
+}
+
 // The result's `embedded_files` point into `stored`.
 PluginState create_state(const StoredRoom& stored) {
   return {
@@ -65,9 +71,10 @@ void PluginInstance::select_room(std::string_view room_id) {
   PluginState state = stored ? create_state(*stored) : PluginState{};
   state.room_id = room_id;
   auto loaded = load_room(state.embedded_files);
+  if (!loaded) state.embedded_files = {};
 
-  // A list read before the app deleted the selected room still offers it. Its embedded copy must survive that tap.
-  if (!loaded && room_id == state_.room_id) return;
+  // Selecting the current room again keeps its embedded copy: the stored one may since have been deleted or damaged.
+  if (room_id == state_.room_id && (!loaded || is_current_impulse(loaded->room))) return;
   apply_state(std::move(state), std::move(loaded), RoomStatus::stored, Transition::crossfade);
 }
 
@@ -93,8 +100,7 @@ bool PluginInstance::restore_state(std::string_view bytes) {
   set_parameter(Parameter::length, state->length_percent);
 
   const auto stored = library_.read_room(state->room_id);
-  auto loaded =
-      stored && is_room_of_state(stored->room, *state) ? load_room({stored->json, stored->wav}) : std::nullopt;
+  auto loaded = stored && can_replace_embedded(*stored, *state) ? load_room({stored->json, stored->wav}) : std::nullopt;
   if (loaded) {
     apply_state(create_state(*stored), std::move(loaded), RoomStatus::stored, Transition::immediate);
     return true;
@@ -106,11 +112,13 @@ bool PluginInstance::restore_state(std::string_view bytes) {
   return true;
 }
 
+bool PluginInstance::is_current_impulse(const Room& room) const { return room_ && room_->ir_hash == room.ir_hash; }
+
 // `status` applies if `loaded` is present; otherwise the room is missing.
 void PluginInstance::apply_state(PluginState state, std::optional<LoadedRoom> loaded, RoomStatus status,
                                  Transition transition) {
   // Hosts restore state for undo during playback, where reloading the same impulse would cut its tail.
-  const bool is_same_impulse = loaded && room_ && loaded->room.ir_hash == room_->ir_hash;
+  const bool is_same_impulse = loaded && is_current_impulse(loaded->room);
 
   store_state(std::move(state));
   status_ = loaded ? status : RoomStatus::missing;

@@ -87,6 +87,7 @@ class PluginInstance {
 
  private:
   // These require `mutex_`.
+  bool is_current_impulse(const Room& room) const;
   void apply_state(PluginState state, std::optional<LoadedRoom> loaded, RoomStatus status, Transition transition);
   void play_room(std::optional<LoadedRoom> loaded, Transition transition);
   void store_state(PluginState state);

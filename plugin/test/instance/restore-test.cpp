@@ -43,10 +43,20 @@ TEST_CASE_FIXTURE(SavedProject, "a project uses the stored room, under its curre
 TEST_CASE_FIXTURE(SavedProject, "a project plays its embedded copy when the stored room is unusable") {
   SUBCASE("deleted") { delete_room("stairs"); }
   SUBCASE("replaced by another impulse") { add_room({.channels = {{0.75f}}}); }
-  SUBCASE("damaged") { write_file("rooms/stairs.wav", "not audio"); }
+  SUBCASE("unreadable") { write_file("rooms/stairs.wav", "not audio"); }
+  SUBCASE("with a damaged sample") { corrupt_audio({}); }
   REQUIRE(instance.restore_state(state));
   CHECK(instance.get_selection().status == RoomStatus::embedded);
   CHECK(has_impulse_response(instance, TestRoom().channels));
+}
+
+TEST_CASE_FIXTURE(SavedProject, "a project saved while its room was unreadable uses the room once it is repaired") {
+  write_file("rooms/stairs.wav", "not audio");
+  instance.select_room("stairs");
+  state = *instance.save_state();
+  add_room({});
+  REQUIRE(instance.restore_state(state));
+  CHECK(instance.get_selection().status == RoomStatus::stored);
 }
 
 TEST_CASE_FIXTURE(SavedProject, "a room without either copy is missing, under its saved name") {

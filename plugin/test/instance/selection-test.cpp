@@ -64,6 +64,13 @@ TEST_CASE_FIXTURE(SelectedRoom, "selecting the current room after its deletion k
   CHECK(has_impulse_response(instance, TestRoom().channels));
 }
 
+TEST_CASE_FIXTURE(SelectedRoom, "selecting the current room after damage to its file keeps the embedded copy") {
+  const auto state_before = instance.save_state();
+  corrupt_audio({});
+  instance.select_room("stairs");
+  CHECK(*instance.save_state() == *state_before);
+}
+
 TEST_CASE_FIXTURE(SelectedRoom, "a room with damaged audio is selected as missing, by name") {
   add_room({.id = "cellar"});
   write_file("rooms/cellar.wav", "not audio");

@@ -93,6 +93,12 @@ void TestStore::delete_room(const std::string& id) const {
   for (const char* extension : {".wav", ".json"}) fs::remove(directory_ / "shared/rooms" / (id + extension));
 }
 
+void TestStore::corrupt_audio(const TestRoom& room) const {
+  std::string wav = room.encode_wav();
+  wav.back() ^= 0x40;
+  write_file("rooms/" + room.id + ".wav", wav);
+}
+
 void TestStore::write_file(const std::string& name, const std::string& bytes) const {
   std::ofstream(directory_ / "shared" / name, std::ios::binary) << bytes;
 }

@@ -35,6 +35,8 @@ class TestStore {
   void add_starter(const TestRoom& room) const;
   void add_room(const TestRoom& room) const;
   void delete_room(const std::string& id) const;
+  // Changes the last sample of the stored WAV file, which remains valid.
+  void corrupt_audio(const TestRoom& room) const;
   // `name` is relative to the shared directory.
   void write_file(const std::string& name, const std::string& bytes) const;
 
