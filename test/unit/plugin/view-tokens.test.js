@@ -33,7 +33,7 @@ test("the plug-in's display has the app's background", () => {
 })
 
 test('the plug-in names exactly the bundled fonts', () => {
-  const file_names = [...read_swift('Theme.swift').matchAll(/let \w+ = "(.+)"/g)].map(([, name]) => `${name}.otf`)
+  const file_names = [...read_swift('Fonts.swift').matchAll(/let \w+ = "(.+)"/g)].map(([, name]) => `${name}.otf`)
   const bundled_files = readdirSync(path.join(REPOSITORY_DIRECTORY, 'assets/fonts'))
 
   expect(file_names.sort()).toEqual(bundled_files.filter((name) => name.endsWith('.otf')).sort())
