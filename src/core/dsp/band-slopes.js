@@ -4,9 +4,9 @@
 import { BANDS, count_segments, LONGEST_RELATIVE_DECAY, select_bands } from './bands.js'
 import { get_median, get_sum } from './statistics.js'
 
-// The prior: ln(slope) rises by 0.09 ± 0.05 per octave, and departs from that line with the square of the distance
+// The prior: ln(slope) rises by 0.11 ± 0.05 per octave, and departs from that line with the square of the distance
 // in octaves and by a little more in each band.
-const TYPICAL_TREND = 0.09
+const TYPICAL_TREND = 0.11
 const TREND_DEVIATION = 0.05
 const CURVATURE_DEVIATION = 0.025
 const BAND_DEVIATION = 0.03

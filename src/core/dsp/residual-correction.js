@@ -1,6 +1,6 @@
-// Corrects what the stored compensation misses of this particular phone. Extrapolated back to time zero, a
-// diffuse reverb has the spectrum of the speaker and microphone alone, because nothing has been absorbed yet. So the
-// initial energies of a well compensated capture are level, and the room's own colour lies in its decay rates.
+// Corrects what a fixed equaliser misses of this particular phone or clap. Extrapolated back to time zero, a diffuse
+// reverb has the spectrum of the source and the microphone alone, because nothing has been absorbed yet. So the initial
+// energies of a well equalised capture are level, and the room's own colour lies in its decay rates.
 
 import { BANDS, SIGNAL_RANGE, select_bands } from './bands.js'
 import { db_to_power } from './decibels.js'
@@ -11,12 +11,14 @@ import { get_median } from './statistics.js'
 const GAIN_RANGE = { lowest: db_to_power(-9), highest: db_to_power(3) }
 const BASS_GAIN_RANGE = { lowest: db_to_power(-6), highest: 1 }
 
-// A power gain for each band.
-export const get_residual_gains = (decays) => {
+// A power gain for each band, which is 1 from `high_hz` up.
+export const get_residual_gains = ({ decays, high_hz }) => {
   const densities = decays.map(({ initial_energy }, index) => initial_energy / BANDS[index].bin_count)
   const reference = get_median(select_bands({ values: densities, ...SIGNAL_RANGE }))
   return densities.map((density, index) => {
-    const { lowest, highest } = BANDS[index].is_bass ? BASS_GAIN_RANGE : GAIN_RANGE
-    return reference > 0 ? Math.max(lowest, Math.min(highest, reference / density)) : 1
+    const { centre_hz, is_bass } = BANDS[index]
+    if (centre_hz >= high_hz || reference === 0) return 1
+    const { lowest, highest } = is_bass ? BASS_GAIN_RANGE : GAIN_RANGE
+    return Math.max(lowest, Math.min(highest, reference / density))
   })
 }

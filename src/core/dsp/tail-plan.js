@@ -3,7 +3,7 @@
 // A plan is { gains, matched_start, continuation_energy, slope_db, segment_count }: an amplitude gain for each kept
 // segment, then noise that starts at continuation_energy with the spectrum of the segments from matched_start on.
 
-import { count_segments } from './bands.js'
+import { BANDS, count_segments } from './bands.js'
 import { match_initial_energy } from './decay-fit.js'
 import { db_to_power, power_to_db } from './decibels.js'
 import { count_segments_above } from './noise-floor.js'
@@ -57,6 +57,27 @@ export const plan_continued_band = ({ band, decay, is_bass, fit_start, ringing_l
     slope_db,
     segment_count: Math.min(MAXIMUM_SEGMENT_COUNT, kept_count + continued_count)
   }
+}
+
+// A bass band that was lost in the noise becomes noise from its start, so that a noisy room does not sound thin. It
+// gets the level of the lowest band above the bass, but no more than its own noise could have hidden.
+export const replace_lost_bass = ({ plans, bands, decays, power_gains }) => {
+  const source_index = BANDS.findIndex(({ is_bass }) => !is_bass)
+  const density = decays[source_index].initial_energy * power_gains[source_index] / BANDS[source_index].bin_count
+
+  return plans.map((plan, index) => {
+    if (index >= source_index || plan.segment_count > 0) return plan
+    const { slope_db, initial_energy } = decays[index]
+    const hidden_energy = Math.max(initial_energy, bands[index].noise_energy)
+    return {
+      // The first segment is left silent, like the direct sound in it.
+      gains: [0],
+      matched_start: 1,
+      continuation_energy: Math.min(density * BANDS[index].bin_count, hidden_energy) * db_to_power(-slope_db),
+      slope_db,
+      segment_count: Math.min(MAXIMUM_SEGMENT_COUNT, Math.ceil(FINAL_DECAY_DB / slope_db))
+    }
+  })
 }
 
 // For a response in which no band has a measurable decay.

@@ -39,13 +39,17 @@ const add_bin_powers = (left_powers, right_powers, [real, imag], { first_bin, bi
   }
 }
 
-// The amplitude of each bin of each channel in the first continued segment.
-const measure_continuation_amplitudes = ({ spectra, band, plan }) => {
+// The amplitude of each bin of each channel in the first continued segment. With no segment to match, they are equal.
+const measure_continuation_amplitudes = ({ spectra, band, plan, channel_count }) => {
   const end = plan.gains.length
   const left_powers = new Float64Array(band.bin_count)
   const right_powers = new Float64Array(band.bin_count)
   const averaged_spectra = spectra.slice(Math.max(plan.matched_start, end - AVERAGED_SEGMENT_COUNT), end)
   averaged_spectra.forEach((spectrum) => add_bin_powers(left_powers, right_powers, spectrum, band))
+  if (averaged_spectra.length === 0) {
+    left_powers.fill(1)
+    if (channel_count === 2) right_powers.fill(1)
+  }
 
   const total_power = get_sum(left_powers) + get_sum(right_powers)
   const scale = total_power > 0 ? OVERLAP_POWER_GAIN * plan.continuation_energy / total_power : 0
@@ -88,7 +92,8 @@ const create_noise_writer = () => {
 export function * synthesise_response ({ spectra, plans, channel_count }) {
   const write_noise = create_noise_writer()
   yield
-  const amplitudes = plans.map((plan, index) => measure_continuation_amplitudes({ spectra, band: BANDS[index], plan }))
+  const amplitudes = plans.map((plan, index) =>
+    measure_continuation_amplitudes({ spectra, band: BANDS[index], plan, channel_count }))
   yield
 
   const fill_spectrum = (spectrum, segment_index) => plans.forEach(({ gains, slope_db, segment_count }, index) => {

@@ -39,10 +39,10 @@ describe('a clap', () => {
     expect(draft.metadata).toMatchObject({ source: 'clap', channels: 2, corrected: false, outputDevice: null })
   })
 
-  test('is raised by the 16 dB that hands lack at 8 kHz', () => {
+  test('is raised by the 11 dB that hands lose from 2.5 to 8 kHz', () => {
     const get_density_db = (centre_hz) => -10 * Math.log10(centre_hz) +
       measure_energy_db({ channels: draft.channels, band: get_band({ centre_hz, octaves: 1 / 3 }) })
-    expect(Math.abs(get_density_db(8000) - get_density_db(1000) - 16)).toBeLessThan(2)
+    expect(Math.abs(get_density_db(8000) - get_density_db(2500) - 11)).toBeLessThan(2)
   })
 })
 

@@ -11,7 +11,9 @@ import { run_steps } from '#dev/run-steps.js'
 import { convolve } from '#dev/simulation/convolve.js'
 import { capture_recording, create_route } from '#test/support/captures.js'
 import { get_band, get_error_percent, measure_energy_db } from '#test/support/reverb-measurements.js'
-import { concatenate_signals, create_decay, create_impulse, get_error_db, mix_signals } from '#test/support/signals.js'
+import {
+  concatenate_signals, create_decay, create_impulse, create_sine, get_error_db, mix_signals
+} from '#test/support/signals.js'
 
 const FRAME_COUNT = 10.5 * 48000
 const SWEEP_START = 1.5 * 48000
@@ -121,6 +123,15 @@ describe('a direct sound 10 dB below a reflection 15 ms later, with the right ch
   test('keeps the time of the reflection in each channel', () => {
     expect(result.draft.channels.map(find_peak_index)).toEqual([96 + 720, 96 + 720 + 24])
   })
+})
+
+test('bass that is lost under hum is replaced at the level of the middle bands, without the hum', async () => {
+  const hum = create_sine({ frequency_hz: 234, duration_sec: 10.5, amplitude: 0.1 })
+  const { draft: { channels } } = await capture_samples(mix_signals(clean_samples, hum), { device: 'usb' })
+
+  const [bass_db, middle_db] = [250, 1000].map((centre_hz) =>
+    measure_energy_db({ channels, band: get_band({ centre_hz }) }) - 10 * Math.log10(centre_hz))
+  expect(Math.abs(bass_db - middle_db)).toBeLessThan(3)
 })
 
 test('the continued part of a stereo decay keeps the balance of its channels', async () => {

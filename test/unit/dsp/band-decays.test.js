@@ -87,9 +87,11 @@ test.each([
   ['cuts by 9 dB at most', 8, 20, -9],
   ['boosts by 3 dB at most', 8, -20, 3],
   ['cuts the bass by 6 dB at most', 0, 20, -6],
-  ['never boosts the bass', 0, -6, 0]
+  ['never boosts the bass', 0, -6, 0],
+  ['leaves a band above its limit alone', 16, 6, 0]
 ])('the residual correction %s', (_, band_index, level_db, expected_db) => {
   const decays = BANDS.map(({ bin_count }, index) =>
     ({ initial_energy: bin_count * (index === band_index ? 10 ** (level_db / 10) : 1) }))
-  expect(10 * Math.log10(get_residual_gains(decays)[band_index])).toBeCloseTo(expected_db, 6)
+  const gains = get_residual_gains({ decays, high_hz: 10000 })
+  expect(10 * Math.log10(gains[band_index])).toBeCloseTo(expected_db, 6)
 })

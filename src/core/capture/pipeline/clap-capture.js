@@ -28,6 +28,8 @@ const SHORTEST_NOISE_SEC = 0.3
 const TAIL_NOISE_SEC = 0.6
 // The round trip to a wall 50 m away. A later arrival is taken for a second clap or a voice.
 const LATEST_ECHO_SEC = 0.3
+// Below this, a clap's spectrum depends on the cavity between the hands, and so differs from one clap to the next.
+const HAND_RESONANCE_LIMIT_HZ = 2000
 // A clap under the threshold was audible if its block peaks this far above the typical one.
 const AUDIBLE_CLAP_RATIO = db_to_amplitude(15)
 const PEAK_BLOCK_SEC = 0.1
@@ -137,7 +139,7 @@ export function * create_clap_capture ({ sample_rate, channel_count, input_level
       noise_energies: yield * get_noise_energies(),
       echo_segment_count: count_segments(LATEST_ECHO_SEC)
     })
-    const reverb = yield * build_reverb({ reflections, bands })
+    const reverb = yield * build_reverb({ reflections, bands, levelling_limit_hz: HAND_RESONANCE_LIMIT_HZ })
     return { ...reverb, latency_frames: null }
   }
 

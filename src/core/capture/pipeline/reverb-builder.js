@@ -8,7 +8,7 @@ import { OCTAVE_CENTRES_HZ } from '#core/dsp/octaves.js'
 import { get_residual_gains } from '#core/dsp/residual-correction.js'
 import { find_ringing_limits } from '#core/dsp/speaker-ringing.js'
 import { get_median } from '#core/dsp/statistics.js'
-import { plan_continued_band, plan_truncated_band } from '#core/dsp/tail-plan.js'
+import { plan_continued_band, plan_truncated_band, replace_lost_bass } from '#core/dsp/tail-plan.js'
 import { synthesise_response } from '#core/dsp/tail-synthesis.js'
 
 // An octave's RT60 is reported when 12 dB of its decay were recorded at least 6 dB above the noise.
@@ -34,24 +34,29 @@ const assess_quality = ({ bands, decays }) => ({
   measured_octaves: OCTAVE_CENTRES_HZ.map((centre_hz) => decays !== null && is_octave_measured({ decays, centre_hz }))
 })
 
-// `reflections` come from isolate_reflections() and `bands` from delimit_bands(). Returns { channels, snr_db,
-// is_disturbed, measured_octaves }.
-export function * build_reverb ({ reflections, bands, has_speaker_ringing = false, is_compensated = false }) {
-  const band_limits = has_speaker_ringing ? yield * find_ringing_limits({ bands }) : bands.map(() => [])
-  const fit_starts = band_limits.map((limits) => Math.max(FIRST_FULL_SEGMENT, limits.length))
-  const decays = yield * measure_band_decays({ bands, fit_starts })
-  const power_gains = decays && is_compensated ? get_residual_gains(decays) : bands.map(() => 1)
-
-  const plan_band = (band, index) => plan_continued_band({
+const plan_continued_bands = ({ bands, decays, fit_starts, band_limits, levelling_limit_hz }) => {
+  const power_gains = get_residual_gains({ decays, high_hz: levelling_limit_hz })
+  const plans = bands.map((band, index) => plan_continued_band({
     band,
     decay: decays[index],
     is_bass: BANDS[index].is_bass,
     fit_start: fit_starts[index],
     ringing_limits: band_limits[index],
     power_gain: power_gains[index]
-  })
+  }))
+  return replace_lost_bass({ plans, bands, decays, power_gains })
+}
+
+// `reflections` come from isolate_reflections() and `bands` from delimit_bands(). Bands below `levelling_limit_hz` get
+// the residual correction. Returns { channels, snr_db, is_disturbed, measured_octaves }.
+export function * build_reverb ({ reflections, bands, has_speaker_ringing = false, levelling_limit_hz }) {
+  const band_limits = has_speaker_ringing ? yield * find_ringing_limits({ bands }) : bands.map(() => [])
+  const fit_starts = band_limits.map((limits) => Math.max(FIRST_FULL_SEGMENT, limits.length))
+  const decays = yield * measure_band_decays({ bands, fit_starts })
   yield
-  const plans = bands.map(decays ? plan_band : plan_truncated_band)
+  const plans = decays
+    ? plan_continued_bands({ bands, decays, fit_starts, band_limits, levelling_limit_hz })
+    : bands.map(plan_truncated_band)
   yield
 
   const { spectrogram: { spectra }, channel_indices, silent_frame_count } = reflections
