@@ -14,10 +14,13 @@ const FIRST_BLOCK_INDEX = 1
 const ONSET_BLOCK_COUNT = 3
 // The expected level follows a dip only in part, since the dip may be a fluctuation.
 const DIP_TRACKING_SHARE = 0.5
+// An excess counts beyond 2 dB plus 2.5 standard deviations, and raises the alarm once it sums to three more.
 const TOLERANCE_DB = 2
 const TOLERATED_DEVIATIONS = 2.5
 const ALARM_DEVIATIONS = 3
+// About two octaves, of which a foreign sound reaches one or two bands at a time.
 const NEIGHBOURHOOD_BAND_COUNT = 7
+// An echo raises half of the bands by this much within one block.
 const ECHO_RISE_DB = 2
 const ECHO_BAND_COUNT = BANDS.length / 2
 

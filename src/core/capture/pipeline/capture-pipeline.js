@@ -1,15 +1,16 @@
 // From a raw recording to a draft, for both capture methods. The recording is processed as it arrives, so little is
 // left to do when it ends. docs/signal-processing.md explains the steps.
 
+import { get_energy } from '#core/dsp/levels.js'
 import { create_draft } from '#core/rooms/draft.js'
 import { WARNINGS } from '#core/rooms/warnings.js'
-import { get_energy } from '#core/dsp/levels.js'
 import { create_clap_capture } from './clap-capture.js'
 import { create_input_level, slice_channels } from './input-level.js'
 import { create_tone_capture } from './tone-capture.js'
 
 const CAPTURE_FACTORIES = { tone: create_tone_capture, clap: create_clap_capture }
 const LOW_SIGNAL_SNR_DB = 30
+// A chunk of any size is divided, so that checking and storing it fits in one task step.
 const STEP_FRAME_COUNT = 4096
 // Building the reverb and analysing it take about equally long.
 const REVERB_PROGRESS = 0.5

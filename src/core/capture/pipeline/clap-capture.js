@@ -12,7 +12,7 @@ import { measure_noise_floors } from '#core/dsp/noise-floor.js'
 import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
 import { get_median } from '#core/dsp/statistics.js'
 import { slice_channels } from './input-level.js'
-import { create_recording_buffer } from './recording-buffer.js'
+import { count_frames, create_recording_buffer } from './recording-buffer.js'
 import { isolate_reflections, REQUIRED_REFLECTIONS_SEC } from './reflections.js'
 import { build_reverb } from './reverb-builder.js'
 
@@ -33,8 +33,6 @@ const HAND_RESONANCE_LIMIT_HZ = 2000
 // A clap under the threshold was audible if its block peaks this far above the typical one.
 const AUDIBLE_CLAP_RATIO = db_to_amplitude(15)
 const PEAK_BLOCK_SEC = 0.1
-
-const count_frames = (duration_sec) => Math.round(duration_sec * ROOM_SAMPLE_RATE)
 
 const is_over_threshold = (sample) => sample >= CLAP_THRESHOLD || sample <= -CLAP_THRESHOLD
 

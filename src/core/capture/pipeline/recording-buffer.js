@@ -8,9 +8,11 @@ import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
 // A converter's DC offset would leak into the lowest bands and count as their noise.
 const DC_CUTOFF_HZ = 10
 
+export const count_frames = (duration_sec) => Math.round(duration_sec * ROOM_SAMPLE_RATE)
+
 // `channels` are filled from the start. Whatever exceeds `capacity_sec` is dropped.
 export const create_recording_buffer = ({ sample_rate, channel_count, capacity_sec }) => {
-  const capacity = Math.round(capacity_sec * ROOM_SAMPLE_RATE)
+  const capacity = count_frames(capacity_sec)
   const channels = Array.from({ length: channel_count }, () => new Float32Array(capacity))
   const dc_filters = channels.map(() => create_filter(design_high_pass({ cutoff_hz: DC_CUTOFF_HZ, order: 2 })))
   const resampler = create_resampler({ input_rate: sample_rate, channel_count })

@@ -19,8 +19,8 @@ const SLAM_TO_NOISE_RATIO = db_to_power(20)
 // A slam also exceeds the half second before it, unlike the bass that still reverberates in a large room.
 const SLAM_TO_PRECEDING_RATIO = db_to_power(10)
 const PRECEDING_BLOCK_COUNT = 5
-// Stands in for the background of a digitally silent recording.
-const LOWEST_NOISE_POWER = db_to_power(-100)
+// In a very quiet room the speaker's own distortion can pass both tests, but it stays this far below the sweep's peak.
+const NEGLIGIBLE_LEVEL_DB = -60
 
 const get_block_index = (sweep_time_sec) => Math.floor((NOISE_REFERENCE_SEC + sweep_time_sec) * BLOCKS_PER_SEC)
 
@@ -40,8 +40,9 @@ export const create_slam_detector = ({ recording }) => {
     }
   }
 
-  const has_slam = ({ latency_sec }) => {
-    const noise_power = Math.max(LOWEST_NOISE_POWER, get_median(powers.slice(0, get_block_index(0))))
+  const has_slam = ({ latency_sec, peak_dbfs }) => {
+    const noise_power = get_median(powers.slice(0, get_block_index(0)))
+    const threshold = Math.max(noise_power * SLAM_TO_NOISE_RATIO, db_to_power(peak_dbfs + NEGLIGIBLE_LEVEL_DB))
     // A speaker can thump when the sweep stops.
     const thump_indices = [-0.01, 0.09].map((offset_sec) => get_block_index(latency_sec + SWEEP_SEC + offset_sec))
 
@@ -49,7 +50,7 @@ export const create_slam_detector = ({ recording }) => {
       if (index < get_block_index(WATCH_START_SEC) || thump_indices.includes(index)) return false
       // The block just before may hold the beginning of the same slam.
       const preceding_power = Math.max(...powers.slice(index - 1 - PRECEDING_BLOCK_COUNT, index - 1))
-      return power > noise_power * SLAM_TO_NOISE_RATIO && power > preceding_power * SLAM_TO_PRECEDING_RATIO
+      return power > threshold && power > preceding_power * SLAM_TO_PRECEDING_RATIO
     })
   }
 

@@ -47,7 +47,8 @@ export function * create_tone_capture ({ sample_rate, channel_count, route, comp
     const levelling_limit_hz = is_compensated ? Infinity : 0
     const reverb = yield * build_reverb({ ...measurement, has_speaker_ringing: is_builtin, levelling_limit_hz })
     // The speaker's own distortion also interrupts single bands, so only a slam counts as a disturbance.
-    const has_slam = slam_detector.has_slam({ latency_sec: latency_frames / ROOM_SAMPLE_RATE })
+    const latency_sec = latency_frames / ROOM_SAMPLE_RATE
+    const has_slam = slam_detector.has_slam({ latency_sec, peak_dbfs: input_level.get_peak_dbfs() })
     return { ...reverb, is_disturbed: has_slam, latency_frames: Math.max(0, latency_frames) }
   }
 

@@ -7,13 +7,12 @@ import { delimit_bands } from '#core/dsp/band-decays.js'
 import { BANDS, count_segments, SEGMENT_HOP } from '#core/dsp/bands.js'
 import { create_deconvolver } from '#core/dsp/deconvolution.js'
 import { BACKGROUND_LEAD_FRAMES, find_direct_peak, measure_prominence_db } from '#core/dsp/direct-sound.js'
+import { apply_power_gain } from '#core/dsp/equalisers.js'
 import { measure_noise_floors } from '#core/dsp/noise-floor.js'
 import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
 import { create_sweep, get_sweep_time_sec, SWEEP_END_HZ, SWEEP_START_HZ } from '#core/dsp/sweep.js'
-import { apply_power_gain } from '#core/dsp/equalisers.js'
+import { count_frames } from './recording-buffer.js'
 import { isolate_reflections, REQUIRED_REFLECTIONS_SEC } from './reflections.js'
-
-const count_frames = (duration_sec) => Math.round(duration_sec * ROOM_SAMPLE_RATE)
 
 // The recording is cut at a buffer boundary, so the sweep can seem to start early. The latest arrival allows for
 // 500 ms of latency and a distant microphone.
