@@ -38,6 +38,6 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: 15, paddingTop: 6, paddingBottom: 12 },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, paddingVertical: 5 },
   row_label: { flexDirection: 'row', alignItems: 'center', gap: 8, maxWidth: '100%' },
-  row_value: { flexGrow: 1, flexShrink: 1 },
+  row_value: { flexGrow: 1, maxWidth: '100%' },
   shrink: { flexShrink: 1 }
 })

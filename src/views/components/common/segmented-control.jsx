@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { COLOR_TRANSITION_MS } from '#styles/metrics.js'
-import { useTheme } from '#views/hooks/use-theme.js'
+import { useIsLargeText, useTheme } from '#views/hooks/use-theme.js'
 
 import { Icon } from './icon.jsx'
 import { Text } from './text.jsx'
@@ -21,15 +21,16 @@ const Segment = ({ label, icon, is_selected, on_press }) => {
     <Touchable role='radio' aria-label={label} aria-checked={is_selected} on_press={on_press} style={styles.segment}>
       <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: theme.text }, fill_style]} />
       {icon && <Icon icon={icon} size={18} color={color} />}
-      <Text variant={is_selected ? 'control_strong' : 'control'} color={color}>{label}</Text>
+      <Text variant={is_selected ? 'control_strong' : 'control'} color={color} numberOfLines={1}>{label}</Text>
     </Touchable>
   )
 }
 
 export const SegmentedControl = ({ label, options, value, on_change }) => {
   const theme = useTheme()
+  const flexDirection = useIsLargeText() && options.length > 2 ? 'column' : 'row'
   return (
-    <View role='radiogroup' aria-label={label} style={[styles.group, { borderColor: theme.border }]}>
+    <View role='radiogroup' aria-label={label} style={[styles.group, { flexDirection, borderColor: theme.border }]}>
       {options.map((option) => (
         <Segment
           key={option.value}
@@ -44,14 +45,15 @@ export const SegmentedControl = ({ label, options, value, on_change }) => {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', borderWidth: 1 },
+  group: { borderWidth: 1 },
   segment: {
     flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
-    paddingHorizontal: 8,
+    paddingHorizontal: 4,
     paddingVertical: 6
   }
 })

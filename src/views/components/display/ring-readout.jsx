@@ -1,22 +1,17 @@
 // The centre of a TickRing: an icon, a word or a number with its unit, above a short caption.
 
 import { StyleSheet, View } from 'react-native'
-import { useSafeAreaFrame } from 'react-native-safe-area-context'
 
 import { Text } from '#views/components/common/text.jsx'
-import { useIsLargeText } from '#views/hooks/use-theme.js'
+import { useIsCompact } from '#views/hooks/use-size-class.js'
 
 import { IconReadout, Readout } from './readout.jsx'
 
 const REGULAR = { icon_size: 72, word: 'readout_large', number: 'readout_largest', caption: 'display_label' }
 const COMPACT = { icon_size: 52, word: 'readout_medium', number: 'readout_large', caption: 'display_caption' }
 
-// In a lower window, or beside large text, the ring is too small for the regular sizes.
-const MIN_REGULAR_HEIGHT = 700
-
 export const RingReadout = ({ icon, word, number, unit, caption }) => {
-  const is_low = useSafeAreaFrame().height < MIN_REGULAR_HEIGHT
-  const sizes = useIsLargeText() || is_low ? COMPACT : REGULAR
+  const sizes = useIsCompact() ? COMPACT : REGULAR
   return (
     <View style={[styles.readout, icon && styles.icon_readout]}>
       {icon && <IconReadout icon={icon} size={sizes.icon_size} />}

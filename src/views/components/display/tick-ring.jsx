@@ -16,7 +16,7 @@ import { get_tick_path } from './tick-geometry.js'
 const TICK_COUNT = 60
 const MAJOR_TICK_INTERVAL = 5
 const TICK_WIDTH = 2.4
-const MIN_SIZE = 190
+const MIN_SIZE = 180
 const MAX_WIDTH_RATIO = 0.8
 
 const get_ticks = (size) => {

@@ -49,20 +49,22 @@ const StatusReadout = ({ permission, route_refusal }) => {
   return <ReadyReadout />
 }
 
-const get_notice = ({ method, route, route_refusal, has_external_device }) => {
+const get_notice = ({ method, route, route_refusal, has_external_device, is_metering }) => {
   if (route_refusal) return <Notice message={route_refusal} />
   if (has_external_device) return <UncorrectedNotice />
-  const is_volume_low = method === 'tone' && route !== null && route.volume < LOW_VOLUME
+  // iOS reports the volume reliably only while the audio session is active.
+  const is_volume_low = method === 'tone' && is_metering && route.volume < LOW_VOLUME
   return is_volume_low && <Notice message='The volume is low. Turn it up so that the tone fills the room.' />
 }
 
 export const IdleCapture = () => {
   const { capture_session } = useServices()
-  const { method, permission, route, route_refusal, has_external_device } = useStore(capture_session.store)
+  const session_state = useStore(capture_session.store)
+  const { method, permission, route, route_refusal } = session_state
   const show_error = useShowError()
   const set_method = (value) => capture_session.set_method(value).catch(show_error)
   const output_name = method === 'clap' ? 'Not used' : route?.output.name
-  const notice = get_notice({ method, route, route_refusal, has_external_device })
+  const notice = get_notice(session_state)
 
   return (
     <>

@@ -13,6 +13,7 @@ import { RingReadout } from '#views/components/display/ring-readout.jsx'
 import { TickRing } from '#views/components/display/tick-ring.jsx'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { useServices } from '#views/hooks/use-services.js'
+import { useIsCompact } from '#views/hooks/use-size-class.js'
 import { useStoreProgress } from '#views/hooks/use-store-progress.js'
 import { useTheme } from '#views/hooks/use-theme.js'
 
@@ -69,6 +70,7 @@ const ProcessingRing = () => {
 
 export const RunningCapture = ({ method, capture_phase, phase_started_ms }) => {
   const phase = CAPTURE_PHASES[method][capture_phase]
+  const is_compact = useIsCompact()
   const is_processing = capture_phase === 'processing'
   const is_awaiting_clap = capture_phase === 'clap'
   useAnnouncement(is_processing ? phase.title : null)
@@ -78,7 +80,7 @@ export const RunningCapture = ({ method, capture_phase, phase_started_ms }) => {
       <Display aria-hidden style={styles.display}>
         <Steps phases={Object.values(CAPTURE_PHASES[method])} current_phase={phase} />
         {is_processing ? <ProcessingRing /> : <TimedRing phase={phase} started_ms={phase_started_ms} />}
-        <LevelHistory duration_sec={HISTORY_DURATIONS_SEC[method]} is_recording={!is_awaiting_clap} />
+        {!is_compact && <LevelHistory duration_sec={HISTORY_DURATIONS_SEC[method]} is_recording={!is_awaiting_clap} />}
         <InputMeter threshold_dbfs={is_awaiting_clap ? CLAP_THRESHOLD_DBFS : null} />
       </Display>
       <View accessible aria-label={is_processing ? phase.title : 'Capturing'} style={styles.instruction}>

@@ -22,9 +22,9 @@ const get_knob_tick = ({ fraction, ...radii }) =>
 const KNOB_TICKS = Array.from({ length: KNOB_TICK_COUNT }, (_, index) =>
   get_knob_tick({ fraction: index / (KNOB_TICK_COUNT - 1), inner_radius: 47, outer_radius: KNOB_RADIUS }))
 
-const Knob = ({ label, percent }) => {
+const Knob = ({ label, percent, min = 0 }) => {
   const theme = useTheme()
-  const fraction = percent / 100
+  const fraction = (percent - min) / (100 - min)
   const pointer = get_knob_tick({ fraction, inner_radius: 23, outer_radius: 37 })
   const lit_count = Math.floor(fraction * (KNOB_TICK_COUNT - 1)) + 1
   return (
@@ -68,7 +68,7 @@ export const PluginIllustration = ({ room }) => {
     <Illustration label='The plug-in: a room picker, a Mix knob and a Length knob' control={picker}>
       <View style={styles.knobs}>
         <Knob label='Mix' percent={50} />
-        <Knob label='Length' percent={60} />
+        <Knob label='Length' percent={60} min={10} />
       </View>
     </Illustration>
   )

@@ -7,7 +7,7 @@ import { MARGIN } from '#styles/metrics.js'
 import { Icon } from '#views/components/common/icon.jsx'
 import { Text } from '#views/components/common/text.jsx'
 import { DecayThumbnail } from '#views/components/room/decay-thumbnail.jsx'
-import { useIsNarrow } from '#views/hooks/use-is-narrow.js'
+import { useIsNarrow } from '#views/hooks/use-size-class.js'
 import { useIsLargeText } from '#views/hooks/use-theme.js'
 import { describe_rt60, format_channels, format_rt60, SOURCES } from '#views/room-labels.js'
 
