@@ -44,11 +44,6 @@ void BlockConvolver::compute_output(StepRunner& runner, float* block) {
                    [&](std::size_t) { length_change_.fade.apply(output_frame_, block_size_, scratch_.data(), block); });
 }
 
-void BlockConvolver::reset() {
-  windows_.reset();
-  sum_.reset();
-}
-
 void BlockConvolver::convolve(StepRunner& runner, const ProductSum::Job& job, float* block) {
   ComplexVector* spectrum = sum_.run_job(runner, job);
   runner.run_stage(fft_.get_step_count(), FFT_STEP_COST,

@@ -23,7 +23,8 @@ class BlockConvolver {
   void begin_output(const OutputPlan& plan, const LengthChange& length_change);
   void compute_output(StepRunner& runner, float* block);
 
-  void reset();
+  // Abandons an unfinished job.
+  void reset() { windows_.reset(); }
 
  private:
   void convolve(StepRunner& runner, const ProductSum::Job& job, float* block);

@@ -43,7 +43,6 @@ void ChannelConvolver::process(const float* input, float* output, std::size_t fr
 void ChannelConvolver::reset() {
   frame_ = 0;
   for (TailLevel& level : tail_levels_) level.reset();
-  for (HeadLevel& level : head_levels_) level.reset();
 }
 
 // A change starts with the largest level's next output block: the first frame that no level has begun to compute.

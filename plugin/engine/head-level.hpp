@@ -21,8 +21,6 @@ class HeadLevel {
   // Adds the response to the whole blocks from first_input_frame on. `chunk` lies within one block.
   void render(const Chunk& chunk, std::size_t first_input_frame, const LengthChange& length_change);
 
-  void reset() { convolver_.reset(); }
-
  private:
   void add_input(const float* block);
 

@@ -40,8 +40,6 @@ class ProductSum {
   // Returns where the sum is once the job's steps have run. The caller may overwrite it.
   ComplexVector* run_job(StepRunner& runner, const Job& job);
 
-  void reset() { prepared_kept_count_ = 0; }
-
  private:
   std::size_t bin_count_;
   // The current block's and the following block's.
