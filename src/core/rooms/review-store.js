@@ -23,10 +23,11 @@ export const create_review_store = ({ files, directories, room_store, run_task }
   // Reviews that a newer draft replaced before the user decided. They are saved, since a room can be deleted later.
   const replaced_reviews = []
   let persisted_id = null
+  let may_have_unread_review = true
   let current_save = null
 
-  const show_review = ({ draft, id = room_store.create_room_id(), name = suggest_name({ draft, room_store }) }) =>
-    store.setState({ id, draft, name })
+  const create_review = ({ draft, id = room_store.create_room_id(), name = suggest_name({ draft, room_store }) }) =>
+    ({ id, draft, name })
 
   const remove_persisted_review = async (id) => {
     if (persisted_id !== id) return
@@ -49,11 +50,23 @@ export const create_review_store = ({ files, directories, room_store, run_task }
     }
   }
 
+  // A draft that open() could not read must not be overwritten by the next one.
+  const preserve_unread_review = async () => {
+    try {
+      const review = await pending_capture.read_review()
+      if (review !== null) replaced_reviews.push(create_review(review))
+    } catch {
+      await pending_capture.move_to_library({ id: room_store.create_room_id() })
+    }
+    may_have_unread_review = false
+  }
+
   // Call after room_store.open(). A draft that cannot be read now stays on disk for the next launch.
   const open = () => enqueue_best_effort(async () => {
     const review = await pending_capture.read_review()
+    may_have_unread_review = false
     if (review === null || room_store.find_room(review.id)) return pending_capture.remove_review()
-    show_review(review)
+    store.setState(create_review(review))
     persisted_id = store.getState().id
   })
 
@@ -61,9 +74,10 @@ export const create_review_store = ({ files, directories, room_store, run_task }
   const begin_review = ({ draft }) => {
     if (store.getState().draft !== null) replaced_reviews.push(store.getState())
     current_save = null
-    show_review({ draft })
-    const review = store.getState()
+    const review = create_review({ draft })
+    store.setState(review)
     return enqueue_best_effort(async () => {
+      if (may_have_unread_review) await preserve_unread_review()
       await save_replaced_reviews()
       await pending_capture.write_review(review)
       persisted_id = review.id
@@ -82,6 +96,8 @@ export const create_review_store = ({ files, directories, room_store, run_task }
   const save_current_review = async () => {
     const review = store.getState()
     if (review.draft === null) throw new Error('save() needs a draft: call begin_review() first.')
+    // A replaced review that met a full disk may exist only in memory.
+    enqueue_best_effort(save_replaced_reviews)
     const room = await enqueue_operation(() => save_review(review))
     if (store.getState().id === review.id) store.setState(NO_REVIEW)
     return room

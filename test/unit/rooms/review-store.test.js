@@ -1,5 +1,7 @@
 import { get_full_disk_error } from '#dev/stand-ins/faults.js'
-import { create_test_draft, get_names, launch_library } from '#test/support/memory-room-store.js'
+import {
+  create_library, create_test_draft, fail_operation, get_names, launch_library
+} from '#test/support/memory-room-store.js'
 import { get_error_db } from '#test/support/signals.js'
 
 const draft = create_test_draft({ warnings: ['The room was noisy.'], input_device: 'Microphone', corrected: true })
@@ -102,6 +104,48 @@ describe('with a draft in Review', () => {
     expect(get_review().draft).toBe(second_draft)
     expect(library.get_user_rooms()).toHaveLength(1)
   })
+})
+
+describe('with a draft that the launch could not read', () => {
+  beforeEach(async () => {
+    await review_store.begin_review({ draft })
+    await review_store.set_name('Stairwell')
+    library = create_library(library)
+    library.set_fault(fail_operation('read_range'))
+    await library.room_store.open()
+    await library.review_store.open()
+  })
+
+  test('the next launch restores it', async () => {
+    expect(await get_review_after_restart()).toMatchObject({ name: 'Stairwell' })
+  })
+
+  test('a second draft saves it if it can be read by then', async () => {
+    library.set_fault(null)
+    await library.review_store.begin_review({ draft: second_draft })
+    expect(library.get_user_rooms()).toMatchObject([{ name: 'Stairwell', ...draft.metadata }])
+  })
+
+  test('a second draft leaves it for the next launch to recover if it still cannot be read', async () => {
+    const irHash = await library.files.hash_file({ path: '/private/pending/capture.wav' })
+    await library.review_store.begin_review({ draft: second_draft })
+    await start_app(library.device)
+    expect(library.get_user_rooms()).toMatchObject([{ name: 'Recovered room', irHash }])
+  })
+
+  test('a second draft survives a restart too', async () => {
+    await library.review_store.begin_review({ draft: second_draft })
+    expect(await get_review_after_restart()).toMatchObject({ name: 'Second' })
+  })
+})
+
+test('a draft that was replaced on a full disk is saved with the next one', async () => {
+  library.set_fault(get_full_disk_error)
+  await review_store.begin_review({ draft })
+  await review_store.begin_review({ draft: second_draft })
+  library.set_fault(null)
+  await review_store.save()
+  expect(get_names(library.get_user_rooms()).sort()).toEqual(['Room 1', 'Second'])
 })
 
 test('a draft that could not be written is saved from memory', async () => {
