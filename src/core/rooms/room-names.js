@@ -7,8 +7,10 @@ export const MAX_NAME_LENGTH = 40
 const CONTROL_CHARACTERS = /[\u0000-\u001f\u007f-\u009f\u2028\u2029]+/g
 // An unpaired surrogate cannot be written as UTF-8. A directional override would reorder the text around the name.
 const FORBIDDEN_CHARACTER = /^[\ud800-\udfff\u202a-\u202e\u2066-\u2069]$/
-// Zero-width characters are trimmed like spaces, so that no name is invisible. Inside a name, they join emoji.
+// Zero-width characters are trimmed like spaces. Inside a name, they join emoji.
 const BLANK_EDGES = /^[\s\u200b-\u200f\u2060]+|[\s\u200b-\u200f\u2060]+$/g
+// Soft hyphens, variation selectors and the Hangul and Braille fillers draw nothing either.
+const VISIBLE_CHARACTER = /[^\ufe00-\ufe0f\s\u00ad\u115f\u1160\u200b-\u200f\u2060-\u2064\u2800\u3164\uffa0]/
 
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g
 // What Unicode decomposition leaves unchanged, including the quotation marks that the iOS keyboard substitutes.
@@ -30,7 +32,8 @@ export const limit_name = (text) => truncate_text(text, MAX_NAME_LENGTH)
 export const normalise_name = (text) => {
   const characters = Array.from(text.replace(CONTROL_CHARACTERS, ' '))
   const clean_text = characters.filter((character) => !FORBIDDEN_CHARACTER.test(character)).join('')
-  return trim_text(limit_name(trim_text(clean_text.normalize('NFC'))))
+  const name = trim_text(limit_name(trim_text(clean_text.normalize('NFC'))))
+  return VISIBLE_CHARACTER.test(name) ? name : ''
 }
 
 const get_lower_case_names = (rooms) => new Set(rooms.map((room) => room.name.toLowerCase()))

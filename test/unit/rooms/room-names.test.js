@@ -18,6 +18,7 @@ describe('normalise_name', () => {
     ['keeps the joiner inside an emoji', '👩\u200d🎤', '👩\u200d🎤'],
     ['keeps characters that mean something in paths and JSON', '../a\\b "c" %20', '../a\\b "c" %20'],
     ['finds no name in invisible characters', ' \u200b\ufeff\u2060\n', ''],
+    ['finds no name in soft hyphens, variation selectors and fillers', '\u00ad \ufe0f\u3164', ''],
     ['cuts to 40 characters', 'x'.repeat(41), 'x'.repeat(40)],
     ['trims a space that the cut exposes', `${'x'.repeat(39)} y`, 'x'.repeat(39)]
   ])('%s', (_, text, expected) => {
