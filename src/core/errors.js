@@ -16,3 +16,14 @@ export class CancelledError extends Error {
     this.name = 'CancelledError'
   }
 }
+
+// Takes an entry of a failure table, such as ROOM_FAILURES, and optionally the exception behind it.
+export const create_user_error = ({ message, detail, cause }) => new UserError(message, { detail, cause })
+
+// The { message, detail } to show for an exception that goes no further. An unexpected one is logged, because
+// `fallback` says nothing about its cause.
+export const report_failure = ({ error, fallback }) => {
+  if (error instanceof UserError) return { message: error.message, detail: error.detail }
+  console.warn(fallback.message, error)
+  return fallback
+}

@@ -71,9 +71,22 @@ test.each(['dead-recorder', 'broken-recorder'])('%s fails within 2 s of Start', 
   expect(get_state()).toMatchObject({ state: 'failed', error: UNRESPONSIVE })
 })
 
-test('an unexpected exception becomes a message for the user', async () => {
-  const { permissions, run_capture } = await open_capture_session({ scenario_name: 'permission-ask' })
-  jest.spyOn(permissions, 'request_microphone').mockRejectedValue(new TypeError('undefined is not a function'))
+describe('an unexpected exception', () => {
+  const exception = new TypeError('undefined is not a function')
+  let final_state
 
-  expect(await run_capture()).toMatchObject({ state: 'failed', error: 'The capture could not be finished' })
+  beforeEach(async () => {
+    const { permissions, run_capture } = await open_capture_session({ scenario_name: 'permission-ask' })
+    jest.spyOn(permissions, 'request_microphone').mockRejectedValue(exception)
+    jest.spyOn(console, 'warn').mockImplementation(() => {})
+    final_state = await run_capture()
+  })
+
+  test('becomes a message for the user', () => {
+    expect(final_state).toMatchObject({ state: 'failed', error: 'The capture could not be finished' })
+  })
+
+  test('is logged', () => {
+    expect(console.warn).toHaveBeenCalledWith(expect.any(String), exception)
+  })
 })

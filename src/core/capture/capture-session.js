@@ -3,7 +3,7 @@
 
 import { createStore } from 'zustand/vanilla'
 
-import { UserError } from '#core/errors.js'
+import { report_failure } from '#core/errors.js'
 
 import { create_audio_engine, LEVEL_FLOOR_DBFS } from './audio-engine.js'
 import { save_device_profile } from './device-profiles.js'
@@ -104,7 +104,7 @@ export const create_capture_session = ({ platform, directories, run_task, settin
       await run_attempt(signal)
     } catch (error) {
       if (signal.aborted) return
-      const { message, detail } = error instanceof UserError ? error : CAPTURE_FAILURES.unexpected
+      const { message, detail } = report_failure({ error, fallback: CAPTURE_FAILURES.unexpected })
       end_attempt({ state: 'failed', error: message, error_detail: detail })
     }
   }

@@ -4,7 +4,7 @@
 import { createStore } from 'zustand/vanilla'
 
 import { read_audio_file } from '#core/audio-file/read-audio-file.js'
-import { UserError } from '#core/errors.js'
+import { report_failure } from '#core/errors.js'
 
 import { start_preview_graph, STOP_FADE_MS } from './preview-graph.js'
 import { count_audible_frames } from './preview-impulse.js'
@@ -87,8 +87,7 @@ export const create_preview_player = ({ platform, directories, run_task }) => {
     } catch (error) {
       if (active_preview !== preview) return
       stop()
-      const { message, detail } = error instanceof UserError ? error : PLAYBACK_FAILURE
-      store.setState({ error: { message, detail } })
+      store.setState({ error: report_failure({ error, fallback: PLAYBACK_FAILURE }) })
     }
   }
 

@@ -1,7 +1,5 @@
 // What the user reads when something in the library fails. A full disk replaces the detail: see storage-errors.js.
 
-import { UserError } from '#core/errors.js'
-
 export const ROOM_FAILURES = Object.freeze({
   open: {
     message: 'Your rooms couldn’t be opened',
@@ -38,5 +36,3 @@ export const ROOM_FAILURES = Object.freeze({
     detail: 'Try again. If it keeps happening, the file is damaged: import a copy if you have one.'
   }
 })
-
-export const create_room_error = ({ message, detail, cause }) => new UserError(message, { detail, cause })

@@ -5,11 +5,11 @@ import limit_concurrency from 'p-limit'
 import { createStore } from 'zustand/vanilla'
 
 import { read_audio_file } from '#core/audio-file/read-audio-file.js'
-import { CancelledError } from '#core/errors.js'
+import { CancelledError, create_user_error } from '#core/errors.js'
 import { create_storage_error, run_best_effort } from '#core/storage/storage-errors.js'
 
 import { recover_room } from './recover-room.js'
-import { ROOM_FAILURES, create_room_error } from './room-failures.js'
+import { ROOM_FAILURES } from './room-failures.js'
 import { get_wav_path } from './room-files.js'
 import { get_metadata } from './room-format.js'
 import { create_room_index } from './room-index.js'
@@ -38,13 +38,13 @@ export const create_room_store = ({ files, storage, directories, run_task, creat
 
   const get_room = (id) => {
     const room = find_room(id)
-    if (!room) throw create_room_error(ROOM_FAILURES.not_found)
+    if (!room) throw create_user_error(ROOM_FAILURES.not_found)
     return room
   }
 
   const resolve_name = ({ id, name }) => {
     const normalised_name = normalise_name(name)
-    if (normalised_name === '') throw create_room_error(ROOM_FAILURES.empty_name)
+    if (normalised_name === '') throw create_user_error(ROOM_FAILURES.empty_name)
     return get_unique_name({ name: normalised_name, rooms: get_other_rooms(id) })
   }
 
@@ -105,7 +105,7 @@ export const create_room_store = ({ files, storage, directories, run_task, creat
     const wav_info = await files.get_file_info({ path })
     if (wav_info?.byte_count > 0) return path
     store.setState(({ missing_audio_ids }) => ({ missing_audio_ids: [...new Set([...missing_audio_ids, id])] }))
-    throw create_room_error(ROOM_FAILURES.missing_audio)
+    throw create_user_error(ROOM_FAILURES.missing_audio)
   }
 
   const read_channels = async ({ id, signal }) => {
@@ -114,7 +114,7 @@ export const create_room_store = ({ files, storage, directories, run_task, creat
     try {
       return (await read_audio_file({ files, path, run_task, signal })).channels
     } catch (cause) {
-      throw cause instanceof CancelledError ? cause : create_room_error({ ...failure, cause })
+      throw cause instanceof CancelledError ? cause : create_user_error({ ...failure, cause })
     }
   }
 
@@ -131,7 +131,7 @@ export const create_room_store = ({ files, storage, directories, run_task, creat
     failure: ROOM_FAILURES.rename,
     change: async () => {
       const renamed_room = { ...get_room(id), name: resolve_name({ id, name }) }
-      if (is_starter(renamed_room)) throw create_room_error(ROOM_FAILURES.starter)
+      if (is_starter(renamed_room)) throw create_user_error(ROOM_FAILURES.starter)
       store.setState({ rooms: get_rooms().map((room) => room.id === id ? renamed_room : room) })
       return write_room(renamed_room)
     }
@@ -156,7 +156,7 @@ export const create_room_store = ({ files, storage, directories, run_task, creat
     change: async () => {
       const room = find_room(id)
       if (!room) return
-      if (is_starter(room)) throw create_room_error(ROOM_FAILURES.starter)
+      if (is_starter(room)) throw create_user_error(ROOM_FAILURES.starter)
       await repository.delete_room(room)
       unwritten_rooms.delete(id)
       const missing_audio_ids = store.getState().missing_audio_ids.filter((missing_id) => missing_id !== id)

@@ -2,9 +2,10 @@
 
 import { read_audio_header } from '#core/audio-file/read-audio-header.js'
 import { write_wav_file } from '#core/audio-file/write-wav-file.js'
+import { create_user_error } from '#core/errors.js'
 import { create_storage_error, run_best_effort } from '#core/storage/storage-errors.js'
 
-import { ROOM_FAILURES, create_room_error } from './room-failures.js'
+import { ROOM_FAILURES } from './room-failures.js'
 
 // The recipient may use any system, so these follow the strictest: Windows.
 const RESERVED_CHARACTERS = /[<>:"/\\|?*]/g
@@ -29,7 +30,7 @@ export const create_room_sharer = ({ files, directories, room_store, run_task, s
     const source_path = await room_store.locate_audio({ id })
     const path = `${directory}/${get_share_file_name(room_store.find_room(id).name)}`
     const { sample_rate, channel_count } = await read_audio_header({ files, path: source_path })
-      .catch((cause) => { throw create_room_error({ ...ROOM_FAILURES.unreadable_audio, cause }) })
+      .catch((cause) => { throw create_user_error({ ...ROOM_FAILURES.unreadable_audio, cause }) })
 
     // A receiving app can still be reading a copy after the share sheet closes, so only earlier launches' copies go.
     has_removed_old_copies ||= await run_best_effort(() => files.remove({ path: directory }))
