@@ -1,7 +1,6 @@
 // Writes assets/compensation/builtin.wav: the minimum-phase inverse of a typical phone speaker's response.
 // The result is deterministic. Run `npm run assets:compensation` after changing a curve.
 
-import { setImmediate } from 'node:timers/promises'
 import { fileURLToPath } from 'node:url'
 
 import { write_wav_file } from '#core/audio-file/write-wav-file.js'
@@ -13,7 +12,7 @@ import { create_fft } from '#core/dsp/fft.js'
 import { normalise_peak } from '#core/dsp/levels.js'
 import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
 import { get_sum } from '#core/dsp/statistics.js'
-import { create_task_runner } from '#core/task-runner.js'
+import { run_task } from '#dev/run-steps.js'
 import { create_node_files } from '#dev/stand-ins/node-files.js'
 
 // [frequency in Hz, level in dB], about 0 dB at 1 kHz. docs/signal-processing.md credits the sources.
@@ -71,7 +70,6 @@ const create_minimum_phase_response = (get_gain) => {
 
 const directory = fileURLToPath(new URL('../assets/compensation', import.meta.url))
 const files = create_node_files()
-const run_task = create_task_runner({ yield_to_event_loop: setImmediate })
 
 const channels = [create_minimum_phase_response(get_compensation_gain).slice(0, SEGMENT_SIZE)]
 apply_fade_out({ samples: channels[0], frame_count: SEGMENT_SIZE / 4 })

@@ -3,7 +3,6 @@
 
 import { createRequire } from 'node:module'
 import { dirname } from 'node:path'
-import { setImmediate } from 'node:timers/promises'
 import { fileURLToPath } from 'node:url'
 
 import { read_audio_file } from '#core/audio-file/read-audio-file.js'
@@ -15,7 +14,7 @@ import { create_filter } from '#core/dsp/filter.js'
 import { get_peak, normalise_peak } from '#core/dsp/levels.js'
 import { resample } from '#core/dsp/resample.js'
 import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
-import { create_task_runner } from '#core/task-runner.js'
+import { run_task } from '#dev/run-steps.js'
 import { create_node_files } from '#dev/stand-ins/node-files.js'
 
 import { LOOP_SEC, perform_phrase } from './guitar-loop/phrase.js'
@@ -35,7 +34,6 @@ const PEAK_DBFS = -6
 const output_path = fileURLToPath(new URL('../assets/audio/guitar-loop.wav', import.meta.url))
 const require = createRequire(import.meta.url)
 const files = create_node_files()
-const run_task = create_task_runner({ yield_to_event_loop: setImmediate })
 
 const to_frame_count = (duration_sec) => Math.round(duration_sec * ROOM_SAMPLE_RATE)
 

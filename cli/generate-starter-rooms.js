@@ -1,12 +1,11 @@
 // Models the five starter rooms and writes them to assets/rooms/ through the code that saves a user's room.
 // The result is deterministic. Run `npm run assets:rooms` after changing a design or the analysis.
 
-import { setImmediate } from 'node:timers/promises'
 import { fileURLToPath } from 'node:url'
 
 import { create_draft } from '#core/rooms/draft.js'
 import { write_room_files } from '#core/rooms/room-files.js'
-import { create_task_runner } from '#core/task-runner.js'
+import { run_task } from '#dev/run-steps.js'
 import { create_node_files } from '#dev/stand-ins/node-files.js'
 
 import { apply_absorption } from './starter-rooms/absorption.js'
@@ -15,7 +14,6 @@ import { render_reflections } from './starter-rooms/reflections.js'
 
 const directory = fileURLToPath(new URL('../assets/rooms', import.meta.url))
 const files = create_node_files()
-const run_task = create_task_runner({ yield_to_event_loop: setImmediate })
 
 await files.make_directory({ path: directory })
 for (const design of STARTER_DESIGNS) {

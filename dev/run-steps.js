@@ -1,5 +1,6 @@
-// Runs a generator of task steps to its end without yielding to the event loop, for scripts, benchmarks and tests.
-// The app itself always uses the task runner.
+// Runs generators of task steps without giving the event loop a turn, for scripts, benchmarks and tests.
+
+import { create_task_runner } from '#core/task-runner.js'
 
 export const run_steps = (steps) => {
   for (;;) {
@@ -7,3 +8,6 @@ export const run_steps = (steps) => {
     if (done) return value
   }
 }
+
+// For code that takes the app's `run_task`.
+export const run_task = create_task_runner({ yield_to_event_loop: async () => {} })

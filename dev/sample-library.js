@@ -2,6 +2,7 @@
 
 import { create_draft } from '#core/rooms/draft.js'
 import { get_json_path, get_wav_path, write_room_files } from '#core/rooms/room-files.js'
+import { run_task } from '#dev/run-steps.js'
 
 import { run_steps } from './run-steps.js'
 import { create_room } from './simulation/room.js'
@@ -32,7 +33,6 @@ const SAMPLE_ROOMS = [
 
 const get_sample_id = (index) => `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`
 const get_creation_time = (index) => new Date(NEWEST_CREATED_MS - index * CREATION_INTERVAL_MS).toISOString()
-const run_task = async ({ steps }) => run_steps(steps)
 
 const write_sample_room = ({ files, directory, index }) => {
   const { name, rt60_sec, origin, channel_count = 2 } = SAMPLE_ROOMS[index]

@@ -4,7 +4,6 @@
 import { randomUUID } from 'node:crypto'
 import { statSync } from 'node:fs'
 import { basename, resolve } from 'node:path'
-import { setImmediate } from 'node:timers/promises'
 import { fileURLToPath } from 'node:url'
 import { parseArgs } from 'node:util'
 
@@ -16,7 +15,7 @@ import { UserError } from '#core/errors.js'
 import { import_file } from '#core/rooms/import-file.js'
 import { suggest_name } from '#core/rooms/review-store.js'
 import { create_room_store } from '#core/rooms/room-store.js'
-import { create_task_runner } from '#core/task-runner.js'
+import { run_task } from '#dev/run-steps.js'
 import { create_memory_storage } from '#dev/stand-ins/memory-storage.js'
 import { create_node_files } from '#dev/stand-ins/node-files.js'
 
@@ -65,7 +64,6 @@ const directories = {
   assets: fileURLToPath(new URL('../../assets', import.meta.url))
 }
 const files = create_node_files({ directories })
-const run_task = create_task_runner({ yield_to_event_loop: setImmediate })
 const room_store = create_room_store({
   files,
   storage: create_memory_storage(),

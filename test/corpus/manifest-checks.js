@@ -12,8 +12,9 @@ import { read_audio_file } from '#core/audio-file/read-audio-file.js'
 import { get_peak } from '#core/dsp/levels.js'
 import { OCTAVE_CENTRES_HZ } from '#core/dsp/octaves.js'
 import { import_file } from '#core/rooms/import-file.js'
+import { run_task } from '#dev/run-steps.js'
 import { create_node_files } from '#dev/stand-ins/node-files.js'
-import { describe_refusal, run_task } from '#test/support/audio-files.js'
+import { describe_refusal } from '#test/support/audio-files.js'
 import { get_rms } from '#test/support/signals.js'
 
 // The manifests give seven significant digits.

@@ -9,10 +9,11 @@ import { read_audio_file } from '#core/audio-file/read-audio-file.js'
 import { import_file } from '#core/rooms/import-file.js'
 import { create_room_store } from '#core/rooms/room-store.js'
 import { create_room_sharer } from '#core/rooms/share-room.js'
+import { run_task } from '#dev/run-steps.js'
 import { create_memory_storage } from '#dev/stand-ins/memory-storage.js'
 import { create_node_files } from '#dev/stand-ins/node-files.js'
 import { build_wav_bytes, encode_samples } from '#test/support/audio-file-bytes.js'
-import { create_decay_channels, describe_refusal, import_bytes, run_task } from '#test/support/audio-files.js'
+import { create_decay_channels, describe_refusal, import_bytes } from '#test/support/audio-files.js'
 import { get_error_db } from '#test/support/signals.js'
 
 // Every supported encoding holds 16-bit values exactly. The first sample is at full scale, because sndfile-convert

@@ -8,7 +8,7 @@ import { join } from 'node:path'
 import { create_review_store } from '#core/rooms/review-store.js'
 import { create_room_store } from '#core/rooms/room-store.js'
 import { create_settings_store } from '#core/settings/settings-store.js'
-import { create_task_runner } from '#core/task-runner.js'
+import { run_task } from '#dev/run-steps.js'
 import { create_memory_storage } from '#dev/stand-ins/memory-storage.js'
 import { create_node_files } from '#dev/stand-ins/node-files.js'
 
@@ -30,7 +30,7 @@ beforeEach(() => {
     directories: {
       shared: `${directory}/shared`, private: `${directory}/private`, assets: join(__dirname, '../../assets')
     },
-    run_task: create_task_runner({ yield_to_event_loop: async () => {} }),
+    run_task,
     notify_rooms_changed: async () => {}
   }
 })

@@ -2,11 +2,11 @@
 
 import { read_audio_file } from '#core/audio-file/read-audio-file.js'
 import { import_file } from '#core/rooms/import-file.js'
-import { create_task_runner } from '#core/task-runner.js'
+import { run_task } from '#dev/run-steps.js'
 
 import { create_decay } from './signals.js'
 
-export const run_task = create_task_runner({ yield_to_event_loop: async () => {} })
+export { run_task }
 
 // Every bit depth holds these values exactly, and their two bytes differ.
 export const EXACT_CHANNELS = [[0, 0x1234, -0x8000, 0x7fff, -1], [0x0102, -0x4321, 1, 0, 0x4000]]

@@ -4,8 +4,8 @@ import { randomUUID } from 'node:crypto'
 
 import { create_capture_session } from '#core/capture/capture-session.js'
 import { create_settings_store } from '#core/settings/settings-store.js'
-import { create_task_runner } from '#core/task-runner.js'
 import { create_simulated_hardware } from '#dev/hardware-scenarios.js'
+import { run_task } from '#dev/run-steps.js'
 import { create_memory_files } from '#dev/stand-ins/memory-files.js'
 import { create_memory_storage } from '#dev/stand-ins/memory-storage.js'
 
@@ -31,7 +31,6 @@ export const create_capture_dependencies = async ({ scenario_name, entries = new
   const files = create_memory_files({ assets: REPOSITORY_ASSETS, entries })
   const storage = create_memory_storage()
   const platform = { ...create_simulated_hardware({ scenario_name }), files, storage, create_uuid: randomUUID }
-  const run_task = create_task_runner({ yield_to_event_loop: async () => {} })
   return { platform, directories: await files.get_directories(), run_task }
 }
 

@@ -7,8 +7,7 @@ import { create_draft } from '#core/rooms/draft.js'
 import { create_importer } from '#core/rooms/importer.js'
 import { create_review_store } from '#core/rooms/review-store.js'
 import { create_room_store } from '#core/rooms/room-store.js'
-import { create_task_runner } from '#core/task-runner.js'
-import { run_steps } from '#dev/run-steps.js'
+import { run_steps, run_task } from '#dev/run-steps.js'
 import { inject_faults } from '#dev/stand-ins/faults.js'
 import { create_memory_files } from '#dev/stand-ins/memory-files.js'
 import { create_memory_storage } from '#dev/stand-ins/memory-storage.js'
@@ -38,7 +37,7 @@ export const create_library = ({ device = create_device() } = {}) => {
     files: inject_faults({ target: device.files, get_error }),
     storage: inject_faults({ target: device.storage, get_error }),
     directories: { shared: '/shared', private: '/private', cache: '/cache', assets: '/assets' },
-    run_task: create_task_runner({ yield_to_event_loop: async () => {} }),
+    run_task,
     notify_rooms_changed: jest.fn()
   }
   const room_store = create_room_store({ ...dependencies, create_uuid: randomUUID })

@@ -10,13 +10,12 @@ import path from 'node:path'
 import { read_audio_file } from '#core/audio-file/read-audio-file.js'
 import { create_draft } from '#core/rooms/draft.js'
 import { create_room_store } from '#core/rooms/room-store.js'
-import { run_steps } from '#dev/run-steps.js'
+import { run_steps, run_task } from '#dev/run-steps.js'
 import { build_renderer } from '#dev/runners/renderer/build-renderer.js'
 import { create_memory_storage } from '#dev/stand-ins/memory-storage.js'
 import { create_node_files } from '#dev/stand-ins/node-files.js'
 
 import { build_wav_bytes } from './audio-file-bytes.js'
-import { run_task } from './audio-files.js'
 
 export const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../..')
 

@@ -1,10 +1,9 @@
 // Files for the Import screens, as bytes.
 
-import { build_aiff_bytes, build_mp3_bytes, build_wav_bytes } from '#test/support/audio-file-bytes.js'
-import { create_decay } from '#test/support/signals.js'
+import { build_aiff_bytes, build_mp3_bytes, build_wav_bytes } from './audio-file-bytes.js'
+import { create_decay_channels } from './audio-files.js'
 
-const create_channels = ({ channel_count = 2, rt60_sec, duration_sec = rt60_sec * 1.1 }) =>
-  Array.from({ length: channel_count }, (_, index) => create_decay({ rt60_sec, duration_sec, seed: index + 1 }))
+const create_channels = (decay) => create_decay_channels({ duration_sec: decay.rt60_sec * 1.1, ...decay })
 
 export const SAMPLE_FILES = {
   'Old Chapel.wav': () => build_wav_bytes({ channels: create_channels({ rt60_sec: 2.8 }) }),

@@ -41,5 +41,5 @@ export const read_audio_file = async ({ files, path, run_task, signal, max_durat
   const header = await read_audio_header({ files, path })
   const frame_count = Math.min(header.frame_count, Math.round(max_duration_sec * header.sample_rate))
   const channels = await read_frames({ files, path, header, start_frame: 0, frame_count, run_task, signal })
-  return { sample_rate: header.sample_rate, channels, is_truncated: frame_count < header.frame_count }
+  return { sample_rate: header.sample_rate, channels }
 }

@@ -17,7 +17,7 @@ const ENERGY_GAIN = SECTIONS.reduce((gain, { b0 }) => gain * b0 * b0, 1)
 // The eight sections are unrolled so that a sample is read once and never written; create_filter would take four
 // passes. With b0 factored out, the numerators are (1, 2, 1) for the low-pass and (1, -2, 1) for the high-pass.
 // Section n has the output yn and the state s1_n, s2_n.
-const measure_blocks = ({ samples, envelope, block_frame_count, state }) => {
+const fill_envelope = ({ samples, envelope, block_frame_count, state }) => {
   const [a1_1, a1_2, a1_3, a1_4, a1_5, a1_6, a1_7, a1_8] = SECTIONS.map(({ a1 }) => a1)
   const [a2_1, a2_2, a2_3, a2_4, a2_5, a2_6, a2_7, a2_8] = SECTIONS.map(({ a2 }) => a2)
   const { dc_offset } = state
@@ -71,12 +71,12 @@ export function * measure_audible_envelope ({ samples, block_frame_count }) {
   for (let offset = samples.length - samples.length % CHUNK_FRAME_COUNT; offset >= 0; offset -= CHUNK_FRAME_COUNT) {
     const chunk = samples.subarray(offset, offset + CHUNK_FRAME_COUNT)
     const chunk_envelope = envelope.subarray(offset / block_frame_count)
-    measure_blocks({ samples: chunk, envelope: chunk_envelope, block_frame_count, state })
+    fill_envelope({ samples: chunk, envelope: chunk_envelope, block_frame_count, state })
     yield
   }
 
   // What rings on past frame 0 still belongs to the first block.
   const silence = new Float32Array(RINGING_FRAME_COUNT)
-  measure_blocks({ samples: silence, envelope, block_frame_count: silence.length, state })
+  fill_envelope({ samples: silence, envelope, block_frame_count: silence.length, state })
   return envelope
 }

@@ -5,7 +5,7 @@ import { DENORMAL_OFFSET } from './filter.js'
 
 // The sections are unrolled so that a sample is read once and never written. With b0 factored out, each numerator is
 // (1, 0, -1). Section n has the output yn and the negated state s1_n, s2_n.
-const measure_blocks = ({ samples, envelope, sections, block_frame_count, state }) => {
+const fill_envelope = ({ samples, envelope, sections, block_frame_count, state }) => {
   const [a1_1, a1_2, a1_3] = sections.map(({ a1 }) => a1)
   const [a2_1, a2_2, a2_3] = sections.map(({ a2 }) => a2)
   const energy_gain = sections.reduce((gain, { b0 }) => gain * b0 * b0, 1)
@@ -39,7 +39,7 @@ export function * measure_band_pass_envelope ({ samples, sections, block_frame_c
   const state = new Float64Array(2 * sections.length)
   yield * for_each_chunk(samples, (chunk, offset) => {
     const chunk_envelope = envelope.subarray(offset / block_frame_count)
-    measure_blocks({ samples: chunk, envelope: chunk_envelope, sections, block_frame_count, state })
+    fill_envelope({ samples: chunk, envelope: chunk_envelope, sections, block_frame_count, state })
   })
   return envelope
 }

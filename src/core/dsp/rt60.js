@@ -1,5 +1,5 @@
 // Reverberation time as T20 x 3 (ISO 3382): a least-squares line through Schroeder's backward integral between -5 and
-// -25 dB, extrapolated to 60 dB. The result is always finite, and 0 where nothing decays.
+// -25 dB, extrapolated to 60 dB. A signal without a decay gives 0, never NaN or Infinity.
 
 import { measure_band_pass_envelope } from './band-pass-envelope.js'
 import { map_channels } from './chunks.js'

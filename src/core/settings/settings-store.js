@@ -8,7 +8,7 @@ import { write_json_atomically } from '#core/storage/atomic-write.js'
 import { parse_json_object, read_json_object } from '#core/storage/read-json.js'
 import { create_storage_error, run_best_effort } from '#core/storage/storage-errors.js'
 
-export const THEMES = ['system', 'light', 'dark']
+const THEMES = ['system', 'light', 'dark']
 export const ACCENTS = ['blue', 'teal', 'green', 'amber', 'orange', 'red', 'violet']
 
 const FORMAT_VERSION = 1

@@ -2,14 +2,12 @@
 
 import { createHash } from 'node:crypto'
 
-import { power_to_db } from '#core/dsp/decibels.js'
-import { design_band_pass } from '#core/dsp/filter-design.js'
-import { create_filter } from '#core/dsp/filter.js'
-import { get_energy, get_peak } from '#core/dsp/levels.js'
+import { get_peak } from '#core/dsp/levels.js'
 import { create_draft } from '#core/rooms/draft.js'
 import { run_steps } from '#dev/run-steps.js'
 import { read_bytes } from '#test/support/audio-files.js'
 import { REPOSITORY_ASSETS } from '#test/support/repository-assets.js'
+import { get_band, measure_correlation, measure_energy_db } from '#test/support/reverb-measurements.js'
 import { get_rms_db, mix_signals } from '#test/support/signals.js'
 
 import { STARTER_DESIGNS } from '../../../cli/starter-rooms/designs.js'
@@ -18,11 +16,6 @@ import { STARTER_DESIGNS } from '../../../cli/starter-rooms/designs.js'
 const THIRD_OCTAVE_CENTRES_HZ = Array.from({ length: 20 }, (_, index) => 100 * 2 ** (index / 3))
 
 const read_room = (path) => JSON.parse(new TextDecoder().decode(REPOSITORY_ASSETS[path]()))
-
-const get_third_octave_energy = ({ samples, centre_hz }) => {
-  const sections = design_band_pass({ low_hz: centre_hz / 2 ** (1 / 6), high_hz: centre_hz * 2 ** (1 / 6) })
-  return get_energy(create_filter(sections)(samples.slice()))
-}
 
 test('the starters keep the ids that host projects store, in list order', () => {
   const rooms = Object.keys(REPOSITORY_ASSETS).filter((path) => /^rooms\/.*\.json$/.test(path)).map(read_room)
@@ -89,18 +82,15 @@ describe.each(STARTER_DESIGNS)('$name', (design) => {
   })
 
   test('the correlation between the channels is below 0.25', () => {
-    const [left, right] = audio.channels
-    const product = left.reduce((sum, sample, frame) => sum + sample * right[frame], 0)
-
-    expect(Math.abs(product) / Math.sqrt(get_energy(left) * get_energy(right))).toBeLessThan(0.25)
+    expect(Math.abs(measure_correlation(audio.channels))).toBeLessThan(0.25)
   })
 
   test('summing to mono cancels no third-octave by more than 2 dB', () => {
-    const signals = [mix_signals(...audio.channels), ...audio.channels]
+    const mono = mix_signals(...audio.channels)
 
     const gains_db = THIRD_OCTAVE_CENTRES_HZ.map((centre_hz) => {
-      const [mono, left, right] = signals.map((samples) => get_third_octave_energy({ samples, centre_hz }))
-      return power_to_db(mono / (left + right))
+      const band = get_band({ centre_hz, octaves: 1 / 3 })
+      return measure_energy_db({ channels: [mono], band }) - measure_energy_db({ channels: audio.channels, band })
     })
 
     expect(Math.min(...gains_db)).toBeGreaterThan(-2)

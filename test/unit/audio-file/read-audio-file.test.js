@@ -61,7 +61,7 @@ test('an RF64 file of more than 4 GiB gives its first max_duration_sec', async (
 
   const audio = await read_bytes({ bytes, file_byte_count: audio_size + 80, max_duration_sec: 1 })
 
-  expect([audio.channels[0].length, audio.is_truncated]).toEqual([48000, true])
+  expect(audio.channels[0]).toHaveLength(48000)
 })
 
 test('a file that shrinks while it is read is refused', async () => {

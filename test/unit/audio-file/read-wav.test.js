@@ -24,7 +24,7 @@ describe.each([
   ])('$encoding samples decode exactly', async (encoding) => {
     const bytes = build_wav_bytes({ channels, sample_rate: 88200, ...layout, ...encoding })
 
-    expect(await read_bytes({ bytes })).toEqual({ sample_rate: 88200, channels, is_truncated: false })
+    expect(await read_bytes({ bytes })).toEqual({ sample_rate: 88200, channels })
   })
 })
 

@@ -2,8 +2,9 @@ import { WaveFile } from 'wavefile'
 
 import { create_wav_writer, write_wav_file } from '#core/audio-file/write-wav-file.js'
 import { CancelledError } from '#core/errors.js'
+import { run_task } from '#dev/run-steps.js'
 import { build_wav_bytes, join_bytes } from '#test/support/audio-file-bytes.js'
-import { create_decay_channels, EXACT_CHANNELS, read_bytes, run_task } from '#test/support/audio-files.js'
+import { create_decay_channels, EXACT_CHANNELS, read_bytes } from '#test/support/audio-files.js'
 
 const create_destination = () => {
   const writes = []

@@ -6,6 +6,7 @@ import { get_energy } from '#core/dsp/levels.js'
 import { OCTAVE_CENTRES_HZ } from '#core/dsp/octaves.js'
 import { create_white_noise } from '#core/dsp/random.js'
 import { run_steps } from '#dev/run-steps.js'
+import { get_error_percent } from '#test/support/reverb-measurements.js'
 import { concatenate_signals, create_decay, create_impulse, create_sine, mix_signals } from '#test/support/signals.js'
 
 const PROPERTY_OPTIONS = { seed: 4, numRuns: 20 }
@@ -13,8 +14,6 @@ const DECAY_RMS = 0.2
 const ONE_SECOND_DECAY = create_decay({ rt60_sec: 1, rms: DECAY_RMS })
 
 const analyse_channels = (...channels) => run_steps(analyse_impulse({ channels }))
-
-const get_error_percent = (actual, expected) => 100 * Math.abs(actual / expected - 1)
 
 const create_decaying_sine = ({ frequency_hz, rt60_sec }) => create_sine({ frequency_hz, duration_sec: 1.5 * rt60_sec })
   .map((sample, index) => sample * db_to_amplitude(-60 * index / 48000 / rt60_sec))
@@ -42,10 +41,8 @@ describe('broadband RT60', () => {
     expect(get_error_percent(rt60_sec, expected_sec)).toBeLessThan(1)
   })
 
-  test('is within 5 % behind a direct sound with up to 60 dB more energy', () => {
-    for (const ratio_db of [0, 10, 15, 19, 20, 21, 30, 46, 60]) {
-      expect(get_error_percent(analyse_channels(add_direct_sound({ ratio_db })).rt60_sec, 1)).toBeLessThan(5)
-    }
+  test.each([0, 10, 15, 19, 20, 21, 30, 46, 60])('is within 5 %% behind a direct sound at +%d dB', (ratio_db) => {
+    expect(get_error_percent(analyse_channels(add_direct_sound({ ratio_db })).rt60_sec, 1)).toBeLessThan(5)
   })
 
   test('is within 8 % over a noise floor at least 30 dB down', () => {

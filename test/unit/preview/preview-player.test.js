@@ -1,7 +1,7 @@
 import { UserError } from '#core/errors.js'
 import { create_preview_player } from '#core/preview/preview-player.js'
-import { create_task_runner } from '#core/task-runner.js'
 import { create_simulated_hardware, PORTS } from '#dev/hardware-scenarios.js'
+import { run_task } from '#dev/run-steps.js'
 import { create_memory_files } from '#dev/stand-ins/memory-files.js'
 import { create_recording_audio_context } from '#test/support/recording-audio-context.js'
 import { REPOSITORY_ASSETS } from '#test/support/repository-assets.js'
@@ -21,7 +21,7 @@ const create_player = () => {
   const player = create_preview_player({
     platform: { ...hardware, files: create_memory_files({ assets: REPOSITORY_ASSETS }) },
     directories: { assets: '/assets' },
-    run_task: create_task_runner({ yield_to_event_loop: async () => {} })
+    run_task
   })
   const get_nodes = (type) => contexts.at(-1).nodes.filter((node) => node.type === type)
   const get_impulse_lengths = () => get_nodes('convolver').map((node) => node.buffer.length)
@@ -61,6 +61,7 @@ describe('play', () => {
 
   test('shows that the playback session failed to open', async () => {
     const { player, audio, get_state } = create_player()
+    jest.spyOn(console, 'warn').mockImplementation(() => {})
     jest.spyOn(audio, 'open_playback').mockRejectedValueOnce(new Error('Session activation failed'))
     await player.play(ROOM)
 
@@ -69,6 +70,7 @@ describe('play', () => {
 
   test('works again after the playback session failed to open', async () => {
     const { player, audio, get_state } = create_player()
+    jest.spyOn(console, 'warn').mockImplementation(() => {})
     jest.spyOn(audio, 'open_playback').mockRejectedValueOnce(new Error('Session activation failed'))
     await player.play(ROOM)
     await player.play(ROOM)
