@@ -4,9 +4,9 @@
 import { BANDS, count_segments, LONGEST_RELATIVE_DECAY, select_bands } from './bands.js'
 import { get_median, get_sum } from './statistics.js'
 
-// The prior: ln(slope) rises by 0.11 ± 0.05 per octave, and departs from that line with the square of the distance
+// The prior: ln(slope) rises by 0.08 ± 0.05 per octave, and departs from that line with the square of the distance
 // in octaves and by a little more in each band.
-const TYPICAL_TREND = 0.11
+const TYPICAL_TREND = 0.08
 const TREND_DEVIATION = 0.05
 const CURVATURE_DEVIATION = 0.025
 const BAND_DEVIATION = 0.03
@@ -38,7 +38,9 @@ const predict_slope = ({ fits, centre_hz }) => {
 
 // `fits` holds null for each band without a usable fit, and at least one fit.
 export const resolve_slopes = (fits) => {
-  const slopes_db = BANDS.map(({ centre_hz }) => predict_slope({ fits, centre_hz }))
+  // The trend is extended by one octave at most below the fitted bands: in many real rooms it reverses in the bass.
+  const lowest_hz = BANDS[fits.findIndex(Boolean)].centre_hz / 2
+  const slopes_db = BANDS.map(({ centre_hz }) => predict_slope({ fits, centre_hz: Math.max(centre_hz, lowest_hz) }))
   const slowest_db = get_median(select_bands({ values: slopes_db, ...REFERENCE_RANGE })) / LONGEST_RELATIVE_DECAY
   return slopes_db.map((slope_db) => Math.max(slope_db, slowest_db))
 }

@@ -7,10 +7,10 @@ import { get_peak } from './levels.js'
 import { count_segments_above } from './noise-floor.js'
 import { list_block_means } from './statistics.js'
 
-// Of the time to reach the noise floor or to fall 35 dB, the fit covers 12 % to 140 %. What comes before is a few
+// Of the time to reach the noise floor or to fall 35 dB, the fit covers 8 % to 140 %. What comes before is a few
 // separate reflections, which T20 ignores too.
 const FITTED_RANGE_RATIO = db_to_power(-35)
-const FIT_START_SHARE = 0.12
+const FIT_START_SHARE = 0.08
 const FIT_END_SHARE = 1.4
 const BLOCK_COUNT = 16
 const ITERATION_COUNT = 6

@@ -125,6 +125,13 @@ describe('a direct sound 10 dB below a reflection 15 ms later, with the right ch
   })
 })
 
+test('a thump just after the sweep has left the bass raises the disturbance warning', async () => {
+  const samples = create_filter(design_high_pass({ cutoff_hz: 500, order: 4 }))(clean_samples.slice())
+  const thump = create_sine({ frequency_hz: 60, duration_sec: 0.1, amplitude: 0.1 })
+  const delayed_thump = concatenate_signals(new Float32Array(SWEEP_START + 1.5 * 48000), thump)
+  expect((await capture_samples(mix_signals(samples, delayed_thump))).draft.warnings).toEqual([WARNINGS.disturbed])
+})
+
 test('bass that is lost under hum is replaced at the level of the middle bands, without the hum', async () => {
   const hum = create_sine({ frequency_hz: 234, duration_sec: 10.5, amplitude: 0.1 })
   const { draft: { channels } } = await capture_samples(mix_signals(clean_samples, hum), { device: 'usb' })

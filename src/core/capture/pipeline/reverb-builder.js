@@ -27,9 +27,13 @@ const is_octave_measured = ({ decays, centre_hz }) =>
   select_bands({ values: decays, low_hz: centre_hz / Math.SQRT2, high_hz: centre_hz * Math.SQRT2 })
     .some(({ is_fitted, snr_db }) => is_fitted && snr_db >= REPORTED_SNR_DB)
 
-// The signal-to-noise ratio is the start of the reverb over the noise floor, as the median of the middle bands.
+// The signal-to-noise ratio is the start of the reverb over the noise floor, as the median of the middle bands. The
+// reverb starts one segment in, where the direct sound ends.
+const get_snr_db = (decays) =>
+  get_median(select_bands({ values: decays, ...SIGNAL_RANGE }).map(({ snr_db, slope_db }) => snr_db - slope_db))
+
 const assess_quality = ({ bands, decays }) => ({
-  snr_db: decays ? get_median(select_bands({ values: decays.map(({ snr_db }) => snr_db), ...SIGNAL_RANGE })) : 0,
+  snr_db: decays ? get_snr_db(decays) : 0,
   is_disturbed: decays !== null && has_disturbed_decay({ bands, decays }),
   measured_octaves: OCTAVE_CENTRES_HZ.map((centre_hz) => decays !== null && is_octave_measured({ decays, centre_hz }))
 })

@@ -12,8 +12,9 @@ import { get_median, get_sum } from '#core/dsp/statistics.js'
 const BASS_CUTOFF_HZ = 90
 const BLOCKS_PER_SEC = 10
 const BLOCK_FRAME_COUNT = ROOM_SAMPLE_RATE / BLOCKS_PER_SEC
-// Times from the start of the sweep. Earlier blocks hold its own bass; a later noise falls behind the decay.
-const WATCH_START_SEC = 2.5
+// By this time after its arrival, the sweep has passed the cutoff.
+const WATCH_START_SEC = 1.4
+// A noise later than this after the start of playback falls behind the decay.
 const WATCH_END_SEC = 6.3
 const SLAM_TO_NOISE_RATIO = db_to_power(20)
 // A slam also exceeds the half second before it, unlike the bass that still reverberates in a large room.
@@ -47,7 +48,7 @@ export const create_slam_detector = ({ recording }) => {
     const thump_indices = [-0.01, 0.09].map((offset_sec) => get_block_index(latency_sec + SWEEP_SEC + offset_sec))
 
     return powers.some((power, index) => {
-      if (index < get_block_index(WATCH_START_SEC) || thump_indices.includes(index)) return false
+      if (index < get_block_index(latency_sec + WATCH_START_SEC) || thump_indices.includes(index)) return false
       // The block just before may hold the beginning of the same slam.
       const preceding_power = Math.max(...powers.slice(index - 1 - PRECEDING_BLOCK_COUNT, index - 1))
       return power > threshold && power > preceding_power * SLAM_TO_PRECEDING_RATIO
