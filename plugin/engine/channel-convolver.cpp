@@ -28,7 +28,6 @@ ChannelConvolver::ChannelConvolver(const ImpulseTaps& taps, std::span<const Leve
 }
 
 void ChannelConvolver::process(const float* input, float* output, std::size_t frame_count, float length_percent) {
-  std::fill_n(output, frame_count, 0.0f);
   for (std::size_t offset = 0; offset < frame_count;) {
     const std::size_t count = std::min(frame_count - offset, count_frames_to_block_end(frame_, HEAD_BLOCK_SIZE));
     float* stored_input = input_.get_samples(frame_);
@@ -57,12 +56,12 @@ void ChannelConvolver::latch_length(float length_percent) {
 }
 
 void ChannelConvolver::render_levels(const Chunk& chunk) {
+  render_head(0, chunk, tail_levels_.empty() ? 0 : tail_levels_.back().get_input_end(chunk.first_frame));
   const TailLevel* larger_level = nullptr;
   for (TailLevel& level : tail_levels_) {
     level.render(chunk, input_, larger_level, length_change_);
     larger_level = &level;
   }
-  render_head(0, chunk, larger_level ? larger_level->get_input_end(chunk.first_frame) : 0);
 }
 
 // A level that gets its blocks in parts costs more than it saves, so the choice is the largest level whose blocks
@@ -83,11 +82,13 @@ void ChannelConvolver::render_head(std::size_t level_index, const Chunk& chunk, 
     const std::size_t frame = chunk.first_frame + offset;
     const std::size_t count = std::min(chunk.frame_count - offset, count_frames_to_block_end(frame, block_size));
     const Chunk slice = chunk.get_slice(offset, count);
-    level.render(slice, first_input_frame, length_change_);
-    if (count < block_size) {
+    if (count == block_size) {
+      level.render_block(slice, first_input_frame, length_change_);
+    } else {
       const std::size_t block_offset = get_block_offset(frame, block_size);
       if (block_offset == 0) next_level_indexes_[level_index] = choose_next_level(level_index, count);
       render_head(next_level_indexes_[level_index], slice, frame - block_offset);
+      level.add_earlier_blocks(slice, first_input_frame, length_change_);
     }
     offset += count;
   }

@@ -19,7 +19,7 @@ struct Chunk {
   std::size_t frame_count;
   // The earlier frames of the same head block precede it in memory.
   const float* input;
-  // Every level adds its part.
+  // The smallest level in use sets it, and each larger one adds its part.
   float* output;
 
   Chunk get_slice(std::size_t offset, std::size_t slice_frame_count) const {

@@ -20,7 +20,7 @@ void DirectLevel::render(const Chunk& chunk, const LengthChange& length_change) 
     const Block previous_output = convolve(chunk, change.previous_kept_count);
     change.fade.apply(chunk.first_frame, chunk.frame_count, previous_output.data(), output.data());
   }
-  chunk.add_to_output(output.data());
+  std::copy_n(output.begin(), chunk.frame_count, chunk.output);
 }
 
 DirectLevel::Block DirectLevel::convolve(const Chunk& chunk, std::size_t kept_count) {

@@ -15,7 +15,8 @@ class DirectLevel {
  public:
   explicit DirectLevel(const ImpulseTaps& taps) : taps_(taps) {}
 
-  // Adds the response to the current block's input so far. `chunk` lies within one block of DIRECT_BLOCK_SIZE.
+  // Sets the output to the response to the current block's input so far. `chunk` lies within one block of
+  // DIRECT_BLOCK_SIZE.
   void render(const Chunk& chunk, const LengthChange& length_change);
 
  private:

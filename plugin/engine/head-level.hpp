@@ -18,11 +18,15 @@ class HeadLevel {
 
   std::size_t get_block_size() const { return output_.size(); }
 
-  // Adds the response to the whole blocks from first_input_frame on. `chunk` lies within one block.
-  void render(const Chunk& chunk, std::size_t first_input_frame, const LengthChange& length_change);
+  // Sets the output of a chunk that is one whole block to the response to all input from first_input_frame on.
+  void render_block(const Chunk& chunk, std::size_t first_input_frame, const LengthChange& length_change);
+
+  // For a chunk that is part of one block, adds the response to the earlier blocks from first_input_frame on.
+  void add_earlier_blocks(const Chunk& chunk, std::size_t first_input_frame, const LengthChange& length_change);
 
  private:
-  void add_input(const float* block);
+  void store_input(const float* block);
+  void compute_output(const OutputPlan& plan, const LengthChange& length_change, float* block);
 
   BlockConvolver convolver_;
   std::vector<float> output_;
