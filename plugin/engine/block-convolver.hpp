@@ -16,7 +16,7 @@ class BlockConvolver {
   // `fft` must outlive this object.
   BlockConvolver(const LevelLayout& layout, const ImpulseTaps& taps, const Fft& fft);
 
-  // Each begin function starts the job that follows it. `block` stays unchanged until transform_input() has finished.
+  // Each begin function sets up the job declared below it. `block` must not change until that job has finished.
   void begin_input(const float* block);
   void transform_input(StepRunner& runner);
 

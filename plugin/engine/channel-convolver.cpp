@@ -68,8 +68,9 @@ void ChannelConvolver::render_levels(const Chunk& chunk) {
 // divide the chunk. Any choice gives the same output.
 std::size_t ChannelConvolver::choose_next_level(std::size_t level_index, std::size_t frame_count) const {
   std::size_t index = level_index + 1;
-  while (index + 1 < head_levels_.size() && get_block_offset(frame_count, head_levels_[index].get_block_size()) != 0)
+  while (index + 1 < head_levels_.size() && get_block_offset(frame_count, head_levels_[index].get_block_size()) != 0) {
     ++index;
+  }
   return index;
 }
 

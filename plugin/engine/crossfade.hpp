@@ -13,7 +13,7 @@ struct Crossfade {
   std::size_t end_frame = 0;
 
   // Makes `incoming` fade in from `outgoing`. Both hold frame_count samples from first_frame >= start_frame on.
-  // The curve is smoothstep: the corners of a linear fade would click at about -70 dB.
+  // The curve is smoothstep, because the corners of a linear fade are faint clicks.
   void apply(std::size_t first_frame, std::size_t frame_count, const float* outgoing, float* incoming) const {
     if (first_frame >= end_frame) return;
     const int elapsed_count = static_cast<int>(first_frame - start_frame);

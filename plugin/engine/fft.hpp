@@ -1,8 +1,8 @@
 // An FFT for convolution that runs in short steps, so that a large transform can span many render calls.
 //
-// It evaluates a polynomial at the N roots of x^N - i (right-angle convolution, Crandall and Fagin 1994). 2N real
-// samples enter as the real and imaginary parts of N coefficients, and the product of two spectra is their negacyclic
-// convolution. No bit reversal or real-to-complex pass is needed; the bins are in no useful order.
+// It evaluates a polynomial at the N roots of x^N - i (right-angle convolution). 2N real samples enter as the real and
+// imaginary parts of N coefficients, and the product of two spectra is their negacyclic convolution. No bit reversal or
+// real-to-complex pass is needed; the bins are in no useful order.
 
 #pragma once
 
@@ -45,8 +45,10 @@ class Fft {
 
   struct Step {
     StepKind kind;
+    // For StepKind::lanes, first_vector counts vectors of samples and `stride` counts samples.
     std::size_t first_vector;
     std::size_t butterfly_count;
+    // The distance between one butterfly's inputs.
     std::size_t stride;
     std::size_t node_index;
   };

@@ -13,8 +13,8 @@ struct TailSchedule {
   std::array<std::size_t, 2> block_sizes;
 };
 
-// The fastest measured for each length. A level's two transforms take as long as about 16 products, so a larger block
-// or a further level pays once it saves that many.
+// A level's two transforms take as long as about 16 products, so a further level pays once it saves that many. Where
+// two schedules are about equally fast, the smaller blocks win, because Length responds once per largest block.
 constexpr std::array TAIL_SCHEDULES{
     TailSchedule{16'384, {}},
     TailSchedule{50'000, {4096}},

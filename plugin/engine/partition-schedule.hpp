@@ -16,7 +16,8 @@ struct LevelLayout {
   std::size_t block_size;
   // Frames from the end of an input block to the start of the output block that needs it. 0 for a head level.
   std::size_t delay;
-  // Window w holds the 2 * block_size taps from first_tap + w * block_size on.
+  // A window is the 2 * block_size taps that connect one input block to one output block. Window w starts at
+  // first_tap + w * block_size.
   std::ptrdiff_t first_tap;
   std::size_t window_count;
 };

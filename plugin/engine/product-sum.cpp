@@ -42,6 +42,7 @@ void sum_group(SpectrumList inputs, SpectrumList windows, std::size_t offset, st
   }
 }
 
+// By size. The first group takes the remainder, so that every other group is full.
 constexpr std::array FIRST_GROUP_FUNCTIONS{sum_group<0, true>, sum_group<1, true>, sum_group<2, true>,
                                            sum_group<3, true>, sum_group<4, true>};
 

@@ -34,7 +34,6 @@ struct ReverbProcessor::State {
   std::atomic<bool> is_reset_requested = false;
 
   // Set by prepare().
-  double sample_rate = 0;
   std::optional<EngineSwitcher> switcher;
   std::optional<Mixer> mixer;
   std::vector<ParameterEvent> events;
@@ -80,7 +79,6 @@ ReverbProcessor::ReverbProcessor() : state_(std::make_unique<State>()) {}
 ReverbProcessor::~ReverbProcessor() = default;
 
 void ReverbProcessor::prepare(double sample_rate, std::size_t max_frame_count) {
-  state_->sample_rate = sample_rate;
   state_->switcher.emplace(sample_rate);
   state_->mixer.emplace(sample_rate);
   state_->events.clear();

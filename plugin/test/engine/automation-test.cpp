@@ -2,6 +2,7 @@
 
 #include <doctest/doctest.h>
 
+#include <algorithm>
 #include <cmath>
 #include <numbers>
 
@@ -14,15 +15,16 @@ const std::vector<Samples> SILENT_IMPULSE{Samples{0}};
 
 double get_mix_percent(float dry_gain) { return std::acos(dry_gain) * 200 / std::numbers::pi; }
 
+std::ptrdiff_t find_first_changed_frame(std::size_t event_offset) {
+  TestHost host(SILENT_IMPULSE);
+  host.processor.schedule_event({.parameter = Parameter::mix, .percent = 0, .frame_offset = event_offset});
+  const Samples dry_gains = host.render_mono(Samples(960, 1));
+  return std::find_if(dry_gains.begin(), dry_gains.end(), [](float gain) { return gain != 0; }) - dry_gains.begin();
+}
+
 }  // namespace
 
-TEST_CASE("an event takes effect at its frame") {
-  TestHost host(SILENT_IMPULSE);
-  host.processor.schedule_event({.parameter = Parameter::mix, .percent = 0, .frame_offset = 123});
-  const Samples dry_gains = host.render_mono(Samples(480, 1));
-  CHECK(dry_gains[122] == 0);
-  CHECK(dry_gains[123] > 0);
-}
+TEST_CASE("an event takes effect at its frame") { CHECK(find_first_changed_frame(123) == 123); }
 
 TEST_CASE("an event at the first frame applies without smoothing") {
   TestHost host(SILENT_IMPULSE);
@@ -30,12 +32,8 @@ TEST_CASE("an event at the first frame applies without smoothing") {
   CHECK(host.render_mono({1}) == Samples{1});
 }
 
-TEST_CASE("an event past the end of a call takes effect at its end") {
-  TestHost host(SILENT_IMPULSE);
-  host.processor.schedule_event({.parameter = Parameter::mix, .percent = 0, .frame_offset = 100000});
-  const Samples dry_gains = host.render_mono(Samples(960, 1));
-  CHECK(dry_gains[479] == 0);
-  CHECK(dry_gains[480] > 0);
+TEST_CASE("an event past the end of a 480-frame call takes effect at its end") {
+  CHECK(find_first_changed_frame(100000) == 480);
 }
 
 TEST_CASE("a ramp continues linearly across calls and stops at its target") {
