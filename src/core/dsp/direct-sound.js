@@ -10,7 +10,7 @@ import { get_median, measure_blocks } from './statistics.js'
 const FRAMES_PER_MS = ROOM_SAMPLE_RATE / 1000
 // A trimmed response starts this long before its direct peak.
 export const PRE_PEAK_FRAME_COUNT = 2 * FRAMES_PER_MS
-// ISO 3382 takes the first sample within 20 dB of the maximum, since a reflection can be the loudest arrival.
+// A reflection can be the loudest arrival, so ISO 3382 sets the onset threshold 20 dB lower.
 const ARRIVAL_TO_MAXIMUM_RATIO = 0.1
 // Gaussian noise exceeds six times its RMS once in three hours.
 const ARRIVAL_TO_NOISE_RATIO = 6

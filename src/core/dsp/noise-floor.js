@@ -9,6 +9,8 @@ const BLOCK_SEGMENT_COUNT = count_segments(0.1)
 // A level that falls less than 1 dB in half a second or more belongs to no room: its RT60 would be over 30 s.
 const PLATEAU_RATIO = db_to_power(1)
 const MINIMUM_PLATEAU_SEGMENT_COUNT = count_segments(0.5)
+// Two estimates of one steady noise stay closer than this, even in the narrowest band.
+const SIGNIFICANT_RATIO = db_to_power(3)
 
 // `channels` hold at least 0.12 s of background. The median of the blocks ignores the phone being put down.
 export function * measure_noise_floors ({ channels, equaliser }) {
@@ -19,17 +21,29 @@ export function * measure_noise_floors ({ channels, equaliser }) {
     .map((energies) => get_median(list_block_means(energies.subarray(1), BLOCK_SEGMENT_COUNT)))
 }
 
-// Noise can begin after the reference was taken, as an amplifier's hiss does. If the second half of a band's decay
-// stands still, clearly above `reference_energy`, that level is the floor.
-export const correct_noise_floor = ({ energies, reference_energy }) => {
+// The median energies of the third and the last quarter.
+const measure_late_energies = (energies) => {
   const quarter_count = Math.floor(energies.length / 4)
-  if (quarter_count < MINIMUM_PLATEAU_SEGMENT_COUNT) return reference_energy
+  return [energies.subarray(-2 * quarter_count, -quarter_count), energies.subarray(-quarter_count)].map(get_median)
+}
 
-  const levels = [energies.subarray(-2 * quarter_count, -quarter_count), energies.subarray(-quarter_count)]
-    .map(get_median)
-  const plateau_energy = Math.min(...levels)
-  const is_plateau = Math.max(...levels) < plateau_energy * PLATEAU_RATIO
-  return is_plateau && plateau_energy > reference_energy * PLATEAU_RATIO ? plateau_energy : reference_energy
+// Checks `reference_energy` against the second half of a band's decay.
+export const correct_noise_floor = ({ energies, reference_energy }) => {
+  if (energies.length < 4 * MINIMUM_PLATEAU_SEGMENT_COUNT) return reference_energy
+
+  const late_energies = measure_late_energies(energies)
+  const lowest_energy = Math.min(...late_energies)
+  // A decay cannot fall below the noise, so the reference held a voice or the reverb of a thump.
+  if (lowest_energy * SIGNIFICANT_RATIO < reference_energy) return lowest_energy
+
+  // Noise can also begin after the reference was taken, as an amplifier's hiss does.
+  const is_plateau = Math.max(...late_energies) < lowest_energy * PLATEAU_RATIO
+  return is_plateau && lowest_energy > reference_energy * PLATEAU_RATIO ? lowest_energy : reference_energy
+}
+
+export const is_still_falling = (energies) => {
+  const [earlier_energy, later_energy] = measure_late_energies(energies)
+  return later_energy * SIGNIFICANT_RATIO < earlier_energy
 }
 
 // How many leading segments stand above `threshold`. The index at which the summed excess peaks needs no smoothing

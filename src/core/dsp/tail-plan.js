@@ -59,14 +59,14 @@ export const plan_continued_band = ({ band, decay, is_bass, fit_start, ringing_l
   }
 }
 
-// A bass band that was lost in the noise becomes noise from its start, so that a noisy room does not sound thin. It
-// gets the level of the lowest band above the bass, but no more than its own noise could have hidden.
-export const replace_lost_bass = ({ plans, bands, decays, power_gains }) => {
+// A bass band that was lost in the noise or under a thump is synthesised from its start, so that the room does not
+// sound thin. It gets the level of the lowest band above the bass, but no more than the recording could have hidden.
+export const replace_lost_bass = ({ plans, bands, decays, power_gains, is_foreign }) => {
   const source_index = BANDS.findIndex(({ is_bass }) => !is_bass)
   const density = decays[source_index].initial_energy * power_gains[source_index] / BANDS[source_index].bin_count
 
   return plans.map((plan, index) => {
-    if (index >= source_index || plan.segment_count > 0) return plan
+    if (index >= source_index || (plan.segment_count > 0 && !is_foreign[index])) return plan
     const { slope_db, initial_energy } = decays[index]
     const hidden_energy = Math.max(initial_energy, bands[index].noise_energy)
     return {

@@ -77,6 +77,7 @@ test('a recording that ends with the clap fails as too short', async () => {
 
 test.each([
   ['just after a clipping tap on Start', [{ time_sec: 0.05, peak: 1, rt60_sec: 0.2 }, { time_sec: 0.35 }]],
+  ['after a quieter sound that fills the noise reference', [{ time_sec: 0.2, peak: 0.2, rt60_sec: 2, seed: 2 }, {}]],
   ['followed by a second clap after its decay', [{ time_sec: 1 }, { time_sec: 2, seed: 2 }]]
 ])('a clap %s keeps its RT60 within 5 %%', async (_, claps) => {
   const { draft } = await capture_sounds({ sounds: claps.map(create_clap) })

@@ -1,9 +1,9 @@
 // Tone captures of exactly known responses.
 
 import { create_capture_pipeline } from '#core/capture/pipeline/capture-pipeline.js'
-import { design_high_pass } from '#core/dsp/filter-design.js'
+import { design_high_pass, design_low_pass } from '#core/dsp/filter-design.js'
 import { create_filter } from '#core/dsp/filter.js'
-import { get_energy, get_peak } from '#core/dsp/levels.js'
+import { apply_gain, get_energy, get_peak } from '#core/dsp/levels.js'
 import { create_white_noise } from '#core/dsp/random.js'
 import { create_sweep } from '#core/dsp/sweep.js'
 import { WARNINGS } from '#core/rooms/warnings.js'
@@ -106,7 +106,32 @@ describe('a decay that starts 20 dB above the noise', () => {
   })
 })
 
-describe('a direct sound 10 dB below a reflection 15 ms later, with the right channel 24 frames behind', () => {
+describe.each([1, 5])('a %d s decay whose noise reference holds the reverb of a thump', (rt60_sec) => {
+  let draft
+  beforeAll(async () => {
+    const [sound] = convolve({ samples: sweep, impulses: [add_direct_sound(create_decay({ rt60_sec }))] })
+    apply_gain(sound, 0.5 / get_peak(sound))
+    const thump = create_decay({ rt60_sec: 5, duration_sec: 1.5, seed: 2, rms: 0.05 })
+    draft = (await capture_samples(concatenate_signals(thump, sound, new Float32Array(96000)), { device: 'usb' })).draft
+  })
+
+  test('keeps its RT60 within 3 %', () => {
+    expect(get_error_percent(draft.metadata.rt60Sec, rt60_sec)).toBeLessThan(3)
+  })
+
+  test('raises no warning', () => {
+    expect(draft.warnings).toEqual([])
+  })
+})
+
+test('a thump too early in the sweep for a warning leaves the RT60 within 12 %', async () => {
+  const low_pass = create_filter(design_low_pass({ cutoff_hz: 150, order: 2 }))
+  const thump = concatenate_signals(new Float32Array(2.7 * 48000), low_pass(create_decay({ rt60_sec: 1.5, rms: 1 })))
+  const { draft } = await capture_samples(mix_signals(clean_samples, thump))
+  expect(get_error_percent(draft.metadata.rt60Sec, 1)).toBeLessThan(12)
+})
+
+describe('two spaced microphones at which a reflection is louder than the direct sound', () => {
   let result
   beforeAll(async () => {
     const left = concatenate_signals(new Float32Array(800), create_decay({ rt60_sec: 0.5, rms: 0.02 }))

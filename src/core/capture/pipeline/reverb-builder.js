@@ -5,7 +5,7 @@ import { FIRST_FULL_SEGMENT, measure_band_decays } from '#core/dsp/band-decays.j
 import { BANDS, select_bands, SIGNAL_RANGE } from '#core/dsp/bands.js'
 import { decorrelate_mono } from '#core/dsp/decorrelation.js'
 import { OCTAVE_CENTRES_HZ } from '#core/dsp/octaves.js'
-import { get_residual_gains } from '#core/dsp/residual-correction.js'
+import { find_foreign_bass, get_residual_gains } from '#core/dsp/residual-correction.js'
 import { find_ringing_limits } from '#core/dsp/speaker-ringing.js'
 import { get_median } from '#core/dsp/statistics.js'
 import { plan_continued_band, plan_truncated_band, replace_lost_bass } from '#core/dsp/tail-plan.js'
@@ -27,8 +27,7 @@ const is_octave_measured = ({ decays, centre_hz }) =>
   select_bands({ values: decays, low_hz: centre_hz / Math.SQRT2, high_hz: centre_hz * Math.SQRT2 })
     .some(({ is_fitted, snr_db }) => is_fitted && snr_db >= REPORTED_SNR_DB)
 
-// The signal-to-noise ratio is the start of the reverb over the noise floor, as the median of the middle bands. The
-// reverb starts one segment in, where the direct sound ends.
+// The middle bands' median signal-to-noise ratio in segment 1, where the direct sound ends and the reverb starts.
 const get_snr_db = (decays) =>
   get_median(select_bands({ values: decays, ...SIGNAL_RANGE }).map(({ snr_db, slope_db }) => snr_db - slope_db))
 
@@ -48,7 +47,8 @@ const plan_continued_bands = ({ bands, decays, fit_starts, band_limits, levellin
     ringing_limits: band_limits[index],
     power_gain: power_gains[index]
   }))
-  return replace_lost_bass({ plans, bands, decays, power_gains })
+  const is_foreign = find_foreign_bass({ decays, high_hz: levelling_limit_hz })
+  return replace_lost_bass({ plans, bands, decays, power_gains, is_foreign })
 }
 
 // `reflections` come from isolate_reflections() and `bands` from delimit_bands(). Bands below `levelling_limit_hz` get

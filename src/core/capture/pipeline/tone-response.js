@@ -8,7 +8,7 @@ import { BANDS, count_segments, SEGMENT_HOP } from '#core/dsp/bands.js'
 import { create_deconvolver } from '#core/dsp/deconvolution.js'
 import { BACKGROUND_LEAD_FRAMES, find_direct_peak, measure_prominence_db } from '#core/dsp/direct-sound.js'
 import { apply_power_gain } from '#core/dsp/equalisers.js'
-import { measure_noise_floors } from '#core/dsp/noise-floor.js'
+import { is_still_falling, measure_noise_floors } from '#core/dsp/noise-floor.js'
 import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
 import { create_sweep, get_sweep_time_sec, SWEEP_END_HZ, SWEEP_START_HZ } from '#core/dsp/sweep.js'
 import { count_frames } from './recording-buffer.js'
@@ -90,8 +90,12 @@ export function * create_tone_response ({ recording, equaliser, is_builtin }) {
     const { spectrogram, noise_energies, onset_index, latency_frames } = reflections
     const { spectra } = spectrogram
     const recorded_counts = BANDS.map(count_recorded_segments)
-    const is_unfinished = ({ clear_count }, index) =>
-      spectra.length < recorded_counts[index] && clear_count > spectra.length - UNFINISHED_SEGMENT_COUNT
+    const is_unfinished = ({ energies, noise_energy, is_disturbed, clear_count }, index) => {
+      // A noise floor that was read from the end of the band is too high for as long as the band falls.
+      const is_floor_provisional = noise_energy < noise_energies[index] && !is_disturbed && is_still_falling(energies)
+      const is_above_floor = clear_count > spectra.length - UNFINISHED_SEGMENT_COUNT
+      return spectra.length < recorded_counts[index] && (is_above_floor || is_floor_provisional)
+    }
 
     for (;;) {
       const band_energies = spectrogram.get_band_energies()
