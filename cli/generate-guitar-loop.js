@@ -13,7 +13,7 @@ import { design_high_pass } from '#core/dsp/filter-design.js'
 import { create_filter } from '#core/dsp/filter.js'
 import { get_peak, normalise_peak } from '#core/dsp/levels.js'
 import { resample } from '#core/dsp/resample.js'
-import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
+import { count_frames, ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
 import { run_task } from '#dev/run-steps.js'
 import { create_node_files } from '#dev/stand-ins/node-files.js'
 
@@ -34,8 +34,6 @@ const PEAK_DBFS = -6
 const output_path = fileURLToPath(new URL('../assets/audio/guitar-loop.wav', import.meta.url))
 const require = createRequire(import.meta.url)
 const files = create_node_files()
-
-const to_frame_count = (duration_sec) => Math.round(duration_sec * ROOM_SAMPLE_RATE)
 
 const read_note_samples = async (pitch) => {
   const note_name = `${NOTE_NAMES[pitch % 12]}${Math.floor(pitch / 12) - 1}`
@@ -58,16 +56,16 @@ const add_note = async ({ loop, note: { string_index, pitch, velocity, start_sec
   const threshold = PLUCK_THRESHOLD * get_peak(recording)
   const pluck_frame = recording.findIndex((sample) => Math.abs(sample) >= threshold)
 
-  const samples = recording.subarray(0, pluck_frame + to_frame_count(stop_sec + release_sec - start_sec))
+  const samples = recording.subarray(0, pluck_frame + count_frames(stop_sec + release_sec - start_sec))
   create_filter(design_treble_shelf((velocity - SAMPLE_VELOCITY) * SHELF_DB_PER_VELOCITY))(samples)
-  apply_fade_out({ samples, frame_count: to_frame_count(release_sec) })
+  apply_fade_out({ samples, frame_count: count_frames(release_sec) })
 
   const gain = velocity * db_to_amplitude(STRING_GAINS_DB[string_index])
-  const start_frame = to_frame_count(start_sec) - pluck_frame
+  const start_frame = count_frames(start_sec) - pluck_frame
   samples.forEach((sample, frame) => { loop[start_frame + frame] += gain * sample })
 }
 
-const loop = new Float32Array(to_frame_count(LOOP_SEC))
+const loop = new Float32Array(count_frames(LOOP_SEC))
 for (const note of perform_phrase()) await add_note({ loop, note })
 create_filter(design_high_pass({ cutoff_hz: RUMBLE_CUTOFF_HZ, order: 2 }))(loop)
 await run_task({ steps: normalise_peak({ channels: [loop], peak_dbfs: PEAK_DBFS }) })

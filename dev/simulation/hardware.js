@@ -6,7 +6,7 @@ import { create_filter } from '#core/dsp/filter.js'
 import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
 import { create_random_values } from './random-values.js'
 
-const MAXIMUM_DRIFT_PPM = 100
+const MAX_DRIFT_PPM = 100
 // Distortion follows the excursion of the cone, which is small at high frequencies.
 const DISTORTION_CUTOFF_HZ = 4000
 
@@ -61,7 +61,7 @@ const create_studio_equipment = ({ draw_uniform }) => ({
 // `device` is 'builtin' for a phone, or 'usb' for a monitor speaker with microphones some metres away.
 export const create_hardware = ({ seed, device }) => {
   const random_values = create_random_values({ seed, stream: 'hardware' })
-  const drift_ppm = random_values.draw_uniform(-MAXIMUM_DRIFT_PPM, MAXIMUM_DRIFT_PPM)
+  const drift_ppm = random_values.draw_uniform(-MAX_DRIFT_PPM, MAX_DRIFT_PPM)
   return { drift_ppm, ...(device === 'builtin' ? create_phone : create_studio_equipment)(random_values) }
 }
 

@@ -7,7 +7,6 @@ import { db_to_amplitude, power_to_db } from '#core/dsp/decibels.js'
 import { design_band_pass } from '#core/dsp/filter-design.js'
 import { create_filter } from '#core/dsp/filter.js'
 import { apply_gain, get_energy, get_peak } from '#core/dsp/levels.js'
-import { create_white_noise } from '#core/dsp/random.js'
 import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
 import { create_sweep } from '#core/dsp/sweep.js'
 import { run_steps } from '#dev/run-steps.js'
@@ -17,6 +16,7 @@ import { apply_speaker, create_hardware } from './hardware.js'
 import { create_random_values } from './random-values.js'
 import { create_room } from './room.js'
 import { create_clap, create_door_slam, create_noise_source, get_noise_density } from './sources.js'
+import { create_white_noise } from './white-noise.js'
 
 // The octave at the centre of the range over which the signal-to-noise ratio is defined.
 const SNR_BAND = { low_hz: 1100, high_hz: 2200 }
@@ -122,3 +122,6 @@ export const simulate_clap_recording = ({
   const duration_sec = clap_time_sec + CLAP_TAIL_SEC + 0.5
   return record_events({ events, seed, sample_rate, inputs, duration_sec, noise_dbfs: clap.masking_dbfs - snr_db })
 }
+
+export const simulate_recording = ({ method, ...parameters }) =>
+  method === 'tone' ? simulate_tone_recording(parameters) : simulate_clap_recording(parameters)

@@ -17,7 +17,7 @@ const SPEED_OF_SOUND_M_PER_SEC = 343
 const DECAY_OCTAVES_HZ = [125, 250, 500, 1000, 2000, 4000, 8000, 16000]
 const SIMULATED_DECAY_DB = 70
 // Scattering surfaces keep even a hall's first reflections from being arbitrarily sparse.
-const MINIMUM_REFLECTIONS_PER_SEC = 200
+const MIN_REFLECTIONS_PER_SEC = 200
 const MEASURED_DIRECT_SEC = 0.005
 const MEASURED_FADE_SEC = 0.003
 
@@ -36,7 +36,7 @@ const create_arrivals = ({ frame_count, volume_m3, draw_uniform }) => {
   const first_arrival_sec = draw_uniform(0.3, 0.6) * Math.cbrt(volume_m3) / SPEED_OF_SOUND_M_PER_SEC
   const density_growth = 4 * Math.PI * SPEED_OF_SOUND_M_PER_SEC ** 3 / volume_m3
   for (let index = Math.round(first_arrival_sec * ROOM_SAMPLE_RATE); index < frame_count; index++) {
-    const arrivals_per_sec = MINIMUM_REFLECTIONS_PER_SEC + density_growth * (index / ROOM_SAMPLE_RATE) ** 2
+    const arrivals_per_sec = MIN_REFLECTIONS_PER_SEC + density_growth * (index / ROOM_SAMPLE_RATE) ** 2
     const probability = Math.min(1, arrivals_per_sec / ROOM_SAMPLE_RATE)
     if (draw_uniform(0, 1) < probability) samples[index] = draw_uniform(-1, 1) / Math.sqrt(probability)
   }

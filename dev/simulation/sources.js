@@ -3,10 +3,10 @@
 import { db_to_amplitude } from '#core/dsp/decibels.js'
 import { design_high_pass, design_low_pass } from '#core/dsp/filter-design.js'
 import { create_filter } from '#core/dsp/filter.js'
-import { create_white_noise } from '#core/dsp/random.js'
 import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
 import { design_resonance } from './hardware.js'
 import { create_random_values } from './random-values.js'
+import { create_white_noise } from './white-noise.js'
 
 // Equally strong one-pole noises, two octaves apart, sum to a pink spectrum between the outer two.
 const PINK_POLES_HZ = [16, 64, 256, 1024, 4096, 16384]

@@ -3,9 +3,7 @@
 import { create_emitter } from '#core/capture/emitter.js'
 import { NOISE_REFERENCE_SEC } from '#core/capture/timings.js'
 import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
-import {
-  simulate_background_noise, simulate_clap_recording, simulate_tone_recording
-} from '#dev/simulation/recordings.js'
+import { simulate_background_noise, simulate_recording } from '#dev/simulation/recordings.js'
 import { create_room } from '#dev/simulation/room.js'
 
 import { start_simulated_recorder } from './simulated-recorder.js'
@@ -14,17 +12,16 @@ const SESSION_ACTIVATION_MS = 60
 // Simulating a room blocks the thread for a few hundred milliseconds, so the screen responds to Start first.
 const SIMULATION_DELAY_MS = 150
 
-const SIMULATORS = {
-  background: simulate_background_noise,
-  tone: (parameters) => simulate_tone_recording({ ...parameters, room: create_room(parameters) }),
-  clap: (parameters) => simulate_clap_recording({ ...parameters, room: create_room(parameters) })
-}
+const simulate_sound = ({ sound, ...parameters }) => sound === 'background'
+  ? simulate_background_noise(parameters)
+  : simulate_recording({ ...parameters, method: sound, room: create_room(parameters) })
+
 // Tests repeat the same few recordings many times.
 const simulation_cache = new Map()
 
 const simulate_channels = (parameters) => {
   const key = JSON.stringify(parameters)
-  if (!simulation_cache.has(key)) simulation_cache.set(key, SIMULATORS[parameters.sound](parameters).channels)
+  if (!simulation_cache.has(key)) simulation_cache.set(key, simulate_sound(parameters).channels)
   return simulation_cache.get(key)
 }
 

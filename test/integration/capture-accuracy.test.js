@@ -2,7 +2,7 @@
 
 import { get_energy } from '#core/dsp/levels.js'
 import { WARNINGS } from '#core/rooms/warnings.js'
-import { simulate_clap_recording, simulate_tone_recording } from '#dev/simulation/recordings.js'
+import { simulate_recording } from '#dev/simulation/recordings.js'
 import { create_room } from '#dev/simulation/room.js'
 import { capture_recording } from '#test/support/captures.js'
 import {
@@ -12,8 +12,7 @@ import {
 
 const capture_room = async ({ seed = 1, rt60_sec = 0.6, method = 'tone', device, ...conditions }) => {
   const room = create_room({ seed, rt60_sec })
-  const simulate_recording = method === 'tone' ? simulate_tone_recording : simulate_clap_recording
-  const recording = simulate_recording({ seed, room, device, ...conditions })
+  const recording = simulate_recording({ method, seed, room, device, ...conditions })
   const { draft } = await capture_recording({ recording, method, device })
   return { ...draft, expected_channels: room.reflections.slice(0, conditions.inputs === 'stereo' ? 2 : 1) }
 }

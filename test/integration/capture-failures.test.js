@@ -83,7 +83,7 @@ describe('an unexpected exception', () => {
   })
 
   test('becomes a message for the user', () => {
-    expect(final_state).toMatchObject({ state: 'failed', error: 'The capture could not be finished' })
+    expect(final_state).toMatchObject({ state: 'failed', error: 'The capture couldn’t be finished' })
   })
 
   test('is logged', () => {

@@ -3,8 +3,9 @@
 import { amplitude_to_db, db_to_amplitude } from '#core/dsp/decibels.js'
 import { create_fft, get_next_power_of_two } from '#core/dsp/fft.js'
 import { apply_gain, get_energy } from '#core/dsp/levels.js'
-import { create_random, create_white_noise } from '#core/dsp/random.js'
+import { create_random } from '#core/dsp/random.js'
 import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
+import { create_white_noise } from '#dev/simulation/white-noise.js'
 
 export const get_rms = (samples) => Math.sqrt(get_energy(samples) / samples.length)
 

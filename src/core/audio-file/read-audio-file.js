@@ -1,6 +1,8 @@
 // Reads the audio of a WAV or AIFF file by byte ranges, so that the cost follows the frames requested and not the
 // size of the file.
 
+import { slice_channels } from '#core/dsp/chunks.js'
+
 import { decode_frames } from './pcm.js'
 import { read_audio_header } from './read-audio-header.js'
 import { create_unsupported_error, DAMAGED_DETAIL } from './unsupported-file.js'
@@ -15,7 +17,7 @@ function * decode_in_steps ({ bytes, header, channels }) {
     decode_frames({
       bytes: bytes.subarray(frame * frame_byte_count),
       header,
-      channels: channels.map((samples) => samples.subarray(frame, frame + FRAMES_PER_STEP))
+      channels: slice_channels(channels, frame, frame + FRAMES_PER_STEP)
     })
     yield
   }
@@ -27,7 +29,7 @@ export const read_frames = async ({ files, path, header, start_frame, frame_coun
   const channels = Array.from({ length: header.channel_count }, () => new Float32Array(frame_count))
 
   for (let frame = 0; frame < frame_count; frame += FRAMES_PER_READ) {
-    const block = channels.map((samples) => samples.subarray(frame, frame + FRAMES_PER_READ))
+    const block = slice_channels(channels, frame, frame + FRAMES_PER_READ)
     const offset = header.audio_offset + (start_frame + frame) * frame_byte_count
     const byte_count = block[0].length * frame_byte_count
     const bytes = await files.read_range({ path, offset, byte_count })

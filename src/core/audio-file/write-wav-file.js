@@ -1,5 +1,7 @@
 // Writes 24-bit PCM WAV files with the canonical 44-byte header, whole or incrementally.
 
+import { slice_channels } from '#core/dsp/chunks.js'
+
 import { CHUNK_HEADER_BYTE_COUNT, UNKNOWN_SIZE } from './chunks.js'
 import { encode_frames, INT24_BYTE_COUNT } from './pcm.js'
 import { FORMAT_BYTE_COUNT, WAVE_FORMAT_PCM } from './wav-header.js'
@@ -57,11 +59,11 @@ export const create_wav_writer = ({
   // Encodes as many frames as the buffer holds, and returns the rest.
   function * fill_buffer (channels) {
     const free_frame_count = Math.floor((BUFFER_BYTE_COUNT - pad_byte_count - buffered_byte_count) / frame_byte_count)
-    const block = channels.map((samples) => samples.subarray(0, free_frame_count))
+    const block = slice_channels(channels, 0, free_frame_count)
     encode_frames({ channels: block, bytes: buffer.subarray(buffered_byte_count) })
     buffered_byte_count += block[0].length * frame_byte_count
     yield
-    return channels.map((samples) => samples.subarray(free_frame_count))
+    return slice_channels(channels, free_frame_count)
   }
 
   const append = async ({ channels }) => {

@@ -4,11 +4,11 @@
 import { amplitude_to_db } from '#core/dsp/decibels.js'
 import { get_peak } from '#core/dsp/levels.js'
 import { create_sweep } from '#core/dsp/sweep.js'
-import { CancelledError } from '#core/errors.js'
+import { CancelledError, create_user_error } from '#core/errors.js'
 
 import { load_compensation } from './device-profiles.js'
 import { create_emitter } from './emitter.js'
-import { CAPTURE_FAILURES, create_capture_error } from './messages.js'
+import { CAPTURE_FAILURES } from './messages.js'
 import { open_microphone_stream } from './microphone-stream.js'
 import { create_capture_pipeline } from './pipeline/capture-pipeline.js'
 import { create_raw_recordings } from './raw-recordings.js'
@@ -101,7 +101,7 @@ export const create_audio_engine = ({ platform, directories, run_task }) => {
 
     try {
       const { sample_rate, channel_count, route } = await stream.ready
-      if (is_route_refused({ method, route })) throw create_capture_error(CAPTURE_FAILURES.wireless_output)
+      if (is_route_refused({ method, route })) throw create_user_error(CAPTURE_FAILURES.wireless_output)
       const compensation = await load_compensation({ method, route, files, directories, run_task, signal })
       const pipeline = create_capture_pipeline({ method, sample_rate, channel_count, route, compensation })
       raw_file = raw_recordings.create_file({ sample_rate, channel_count, signal })

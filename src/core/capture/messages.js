@@ -1,7 +1,5 @@
 // What the user reads when a capture fails: a headline, and the next step where the headline does not give one.
 
-import { UserError } from '#core/errors.js'
-
 export const CAPTURE_FAILURES = Object.freeze({
   clipping: { message: 'Too loud — move the phone away or lower the volume', detail: null },
   no_tone: { message: 'No tone heard — turn the volume up and unplug headphones', detail: null },
@@ -20,8 +18,5 @@ export const CAPTURE_FAILURES = Object.freeze({
     message: "The microphone isn't responding",
     detail: 'Close other apps that use it, then try again.'
   },
-  unexpected: { message: 'The capture could not be finished', detail: 'Try again.' }
+  unexpected: { message: 'The capture couldn’t be finished', detail: 'Try again.' }
 })
-
-// Takes an entry of CAPTURE_FAILURES.
-export const create_capture_error = ({ message, detail }) => new UserError(message, { detail })

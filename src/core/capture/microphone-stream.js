@@ -2,9 +2,9 @@
 // change of ports, in the background and when the recorder stalls, so an open stream is continuous audio in one
 // format. It ignores whatever the platform reports after that.
 
-import { CancelledError } from '#core/errors.js'
+import { CancelledError, create_user_error } from '#core/errors.js'
 
-import { CAPTURE_FAILURES, create_capture_error } from './messages.js'
+import { CAPTURE_FAILURES } from './messages.js'
 import { have_same_ports } from './route-rules.js'
 import { start_watchdog } from './watchdog.js'
 
@@ -43,8 +43,8 @@ export const open_microphone_stream = ({ audio, app_state, previous_release, on_
     resume_reader?.()
     on_close({ has_route_changed })
   }
-  const close_as_interrupted = () => close(create_capture_error(CAPTURE_FAILURES.interrupted))
-  const close_as_unresponsive = () => close(create_capture_error(CAPTURE_FAILURES.microphone_unresponsive))
+  const close_as_interrupted = () => close(create_user_error(CAPTURE_FAILURES.interrupted))
+  const close_as_unresponsive = () => close(create_user_error(CAPTURE_FAILURES.microphone_unresponsive))
 
   const watchdog = start_watchdog({ timeout_ms: OPEN_TIMEOUT_MS, on_timeout: close_as_unresponsive })
   const subscriptions = [

@@ -1,7 +1,8 @@
 // The tone sequence: countdown, sweep and tail, timed by recorded frames. It writes exactly NOISE_REFERENCE_SEC from
 // before the moment the sweep is started, then SWEEP_SEC and TONE_TAIL_SEC from that moment on.
 
-import { slice_channels } from './pipeline/input-level.js'
+import { slice_channels } from '#core/dsp/chunks.js'
+
 import { COUNTDOWN_SEC, NOISE_REFERENCE_SEC, SWEEP_SEC, TONE_TAIL_SEC } from './timings.js'
 
 // Half a buffer. A buffer that is no later than this cannot have another waiting behind it.

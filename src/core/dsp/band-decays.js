@@ -20,7 +20,7 @@ const USABLE_RATIO = db_to_power(6)
 const USABLE_BASS_RATIO = db_to_power(20)
 // The initial energy is matched to this much of the start of the decay.
 const OPENING_DECAY_DB = 10
-const MINIMUM_OPENING_SEGMENT_COUNT = count_segments(0.1)
+const MIN_OPENING_SEGMENT_COUNT = count_segments(0.1)
 
 // Returns, for each band, its `energies` up to any disturbance, its `noise_energy`, `is_disturbed`, and `clear_count`:
 // the number of segments before it sinks into the noise.
@@ -39,7 +39,7 @@ export function * delimit_bands ({ band_energies, noise_energies, echo_segment_c
 }
 
 const describe_decay = ({ band: { energies, noise_energy }, start, slope_db, is_fitted }) => {
-  const opening_count = Math.max(MINIMUM_OPENING_SEGMENT_COUNT, Math.round(OPENING_DECAY_DB / slope_db))
+  const opening_count = Math.max(MIN_OPENING_SEGMENT_COUNT, Math.round(OPENING_DECAY_DB / slope_db))
   const opening_energies = energies.subarray(start, start + opening_count)
   const start_energy = match_initial_energy({ energies: opening_energies, noise_energy, slope_db })
   const initial_energy = start_energy * db_to_power(slope_db * start)

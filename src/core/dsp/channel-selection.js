@@ -10,7 +10,7 @@ import { ROOM_SAMPLE_RATE } from './sample-rate.js'
 const REFLECTIONS_DELAY_FRAMES = ROOM_SAMPLE_RATE / 100
 const REFLECTIONS_FRAME_COUNT = ROOM_SAMPLE_RATE / 10
 // The peaks of noise alone stand 13 dB above its RMS.
-const MINIMUM_PROMINENCE_DB = 20
+const MIN_PROMINENCE_DB = 20
 // A channel this much weaker than the other holds crosstalk.
 const CROSSTALK_RATIO = db_to_power(-30)
 // A copy differs from its original by less than this, apart from its own noise.
@@ -31,7 +31,7 @@ const describe_channel = ({ samples, index, peak_index }) => {
     reflections,
     energy: get_energy(reflections),
     noise_energy: measure_background_power({ samples, peak_index }) * REFLECTIONS_FRAME_COUNT,
-    has_response: measure_prominence_db({ samples, peak_index }) >= MINIMUM_PROMINENCE_DB
+    has_response: measure_prominence_db({ samples, peak_index }) >= MIN_PROMINENCE_DB
   }
 }
 

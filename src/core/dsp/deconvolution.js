@@ -61,7 +61,7 @@ export function * create_deconvolver ({ sweep, start_hz, end_hz, recording }) {
   const get_response_frame_count = () => Math.min(capacity, block_count * PARTITION_HOP)
 
   // Computes all that the first `recorded_frame_count` frames determine. Returns the frames of `response` so far.
-  function * follow_recording ({ recorded_frame_count }) {
+  function * process_new_frames ({ recorded_frame_count }) {
     yield * transform_recording(Math.floor((recorded_frame_count - PARTITION_FFT_SIZE) / PARTITION_HOP) + 1)
     while (block_count + partitions.length <= spectra.length) yield * deconvolve_block()
     return get_response_frame_count()
@@ -76,5 +76,5 @@ export function * create_deconvolver ({ sweep, start_hz, end_hz, recording }) {
     return get_response_frame_count()
   }
 
-  return { response, get_power_gain, follow_recording, extend_response }
+  return { response, get_power_gain, process_new_frames, extend_response }
 }

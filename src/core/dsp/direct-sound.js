@@ -11,7 +11,7 @@ const FRAMES_PER_MS = ROOM_SAMPLE_RATE / 1000
 // A trimmed response starts this long before its direct peak.
 export const PRE_PEAK_FRAME_COUNT = 2 * FRAMES_PER_MS
 // A reflection can be the loudest arrival, so ISO 3382 sets the onset threshold 20 dB lower.
-const ARRIVAL_TO_MAXIMUM_RATIO = 0.1
+const ARRIVAL_TO_MAX_RATIO = 0.1
 // Gaussian noise exceeds six times its RMS once in three hours.
 const ARRIVAL_TO_NOISE_RATIO = 6
 const LONGEST_ARRIVAL_GAP_FRAMES = 50 * FRAMES_PER_MS
@@ -49,7 +49,7 @@ export const find_direct_peak = ({ channels, start, end }) => {
   const { peak, index } = find_maximum(channels, start, end)
   const arrival = Math.min(...channels.map((samples) => {
     const noise_rms = measure_noise_rms(samples.subarray(0, index))
-    const threshold = Math.max(peak * ARRIVAL_TO_MAXIMUM_RATIO, noise_rms * ARRIVAL_TO_NOISE_RATIO)
+    const threshold = Math.max(peak * ARRIVAL_TO_MAX_RATIO, noise_rms * ARRIVAL_TO_NOISE_RATIO)
     return find_first_arrival({ samples, start, index, threshold })
   }))
   return find_maximum(channels, arrival, arrival + RISE_FRAME_COUNT).index

@@ -12,7 +12,7 @@ const CLAP_SPECTRUM = [
   [630, 2.7], [800, 2.4], [1000, 0], [1250, -0.2], [1600, -1.7], [2000, -2.8], [2500, -4.9], [3150, -7.4],
   [4000, -9.4], [5000, -11.7], [6300, -13.8], [8000, -16], [10000, -17.5], [12500, -19.2], [16000, -20.7]
 ]
-const MAXIMUM_CLAP_BOOST_DB = 18
+const MAX_CLAP_BOOST_DB = 18
 // Neither a clap nor a phone's speaker produces anything lower, so a boost there would only raise rumble.
 const BASS_CUTOFF_HZ = 80
 
@@ -34,7 +34,7 @@ export const create_clap_equaliser = () => {
   const [real] = spectrum
   for (let bin = 1; bin <= SEGMENT_SIZE / 2; bin++) {
     const frequency_hz = bin * BIN_WIDTH_HZ
-    const gain_db = Math.min(MAXIMUM_CLAP_BOOST_DB, -interpolate_curve(CLAP_SPECTRUM, frequency_hz))
+    const gain_db = Math.min(MAX_CLAP_BOOST_DB, -interpolate_curve(CLAP_SPECTRUM, frequency_hz))
     real[bin] = real[SEGMENT_SIZE - bin] = db_to_amplitude(gain_db) * get_bass_roll_off(frequency_hz)
   }
   return spectrum

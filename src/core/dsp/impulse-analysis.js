@@ -2,7 +2,7 @@
 // not changed.
 
 import { measure_audible_envelope } from './audible-envelope.js'
-import { for_each_chunk, map_channels } from './chunks.js'
+import { for_each_chunk, map_channels, slice_channels } from './chunks.js'
 import { create_decay_curve } from './decay-curve.js'
 import { find_dominant_direct_sound_end } from './decay-range.js'
 import { add_envelopes, get_block_frame_count } from './envelope.js'
@@ -28,7 +28,7 @@ function * strip_trailing_silence (channels) {
       if (length > 0) frame_count = Math.max(frame_count, offset + length)
     })
   }
-  return channels.map((samples) => samples.subarray(0, frame_count))
+  return slice_channels(channels, 0, frame_count)
 }
 
 // The two passes whose results several measurements share.
@@ -46,7 +46,7 @@ function * preprocess_channels (channels) {
 function * exclude_dominant_direct_sound (impulse) {
   const start = find_dominant_direct_sound_end(impulse) * impulse.block_frame_count
   yield
-  return start === 0 ? impulse : yield * preprocess_channels(impulse.channels.map((samples) => samples.subarray(start)))
+  return start === 0 ? impulse : yield * preprocess_channels(slice_channels(impulse.channels, start))
 }
 
 export function * analyse_impulse ({ channels, measured_octaves = ALL_OCTAVES }) {

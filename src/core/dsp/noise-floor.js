@@ -8,7 +8,7 @@ import { get_median, list_block_means } from './statistics.js'
 const BLOCK_SEGMENT_COUNT = count_segments(0.1)
 // A level that falls less than 1 dB in half a second or more belongs to no room: its RT60 would be over 30 s.
 const PLATEAU_RATIO = db_to_power(1)
-const MINIMUM_PLATEAU_SEGMENT_COUNT = count_segments(0.5)
+const MIN_PLATEAU_SEGMENT_COUNT = count_segments(0.5)
 // Two estimates of one steady noise stay closer than this, even in the narrowest band.
 const SIGNIFICANT_RATIO = db_to_power(3)
 
@@ -29,7 +29,7 @@ const measure_late_energies = (energies) => {
 
 // Checks `reference_energy` against the second half of a band's decay.
 export const correct_noise_floor = ({ energies, reference_energy }) => {
-  if (energies.length < 4 * MINIMUM_PLATEAU_SEGMENT_COUNT) return reference_energy
+  if (energies.length < 4 * MIN_PLATEAU_SEGMENT_COUNT) return reference_energy
 
   const late_energies = measure_late_energies(energies)
   const lowest_energy = Math.min(...late_energies)

@@ -1,4 +1,4 @@
-// Seeded random numbers and noise: one seed gives one sequence, on every platform.
+// Seeded random numbers: one seed gives one sequence, on every platform.
 
 // MurmurHash3's finaliser, so that neighbouring seeds give unrelated sequences.
 const hash_seed = (seed) => {
@@ -16,15 +16,4 @@ export const create_random = (seed) => {
     state = (state * 1664525 + 1013904223) >>> 0
     return state / 0x100000000
   }
-}
-
-// Gaussian white noise by the Box-Muller transform, in one uninterrupted pass.
-export const create_white_noise = ({ frame_count, seed, rms = 1 }) => {
-  const get_random = create_random(seed)
-  const samples = new Float32Array(frame_count)
-  for (let index = 0; index < frame_count; index++) {
-    const radius = rms * Math.sqrt(-2 * Math.log(1 - get_random()))
-    samples[index] = radius * Math.cos(2 * Math.PI * get_random())
-  }
-  return samples
 }

@@ -8,22 +8,22 @@ import { match_initial_energy } from './decay-fit.js'
 import { db_to_power, power_to_db } from './decibels.js'
 import { count_segments_above } from './noise-floor.js'
 
-const MAXIMUM_SEGMENT_COUNT = count_segments(8)
+const MAX_SEGMENT_COUNT = count_segments(8)
 const FINAL_DECAY_DB = 65
 // The continuation takes its level from this much of the end of the kept part.
 const MATCHED_DECAY_DB = 20
 // A bass band that starts lower than this may be a swell of rumble, which the equalisers have also boosted.
 const LOWEST_BASS_SNR_DB = 10
 // A segment can fall below the noise floor by chance, and silencing it would leave a hole.
-const MINIMUM_SIGNAL_SHARE = 0.1
+const MIN_SIGNAL_SHARE = 0.1
 // Kept when no band decays, so that the result is never empty.
-const MINIMUM_TRUNCATED_SEGMENT_COUNT = count_segments(0.1)
+const MIN_TRUNCATED_SEGMENT_COUNT = count_segments(0.1)
 
 // Takes the noise's share out of each segment, and holds the first ones to `ringing_limits`.
 const get_segment_gains = ({ energies, noise_energy, ringing_limits = [], power_gain = 1 }) =>
   energies.map((energy, index) => {
     const limited_energy = index < ringing_limits.length ? Math.min(energy, ringing_limits[index]) : energy
-    const signal_energy = Math.max(limited_energy - noise_energy, limited_energy * MINIMUM_SIGNAL_SHARE)
+    const signal_energy = Math.max(limited_energy - noise_energy, limited_energy * MIN_SIGNAL_SHARE)
     return energy > 0 ? Math.sqrt(power_gain * signal_energy / energy) : 0
   })
 
@@ -55,7 +55,7 @@ export const plan_continued_band = ({ band, decay, is_bass, fit_start, ringing_l
     matched_start,
     continuation_energy: end_energy * power_gain,
     slope_db,
-    segment_count: Math.min(MAXIMUM_SEGMENT_COUNT, kept_count + continued_count)
+    segment_count: Math.min(MAX_SEGMENT_COUNT, kept_count + continued_count)
   }
 }
 
@@ -75,15 +75,15 @@ export const replace_lost_bass = ({ plans, bands, decays, power_gains, is_foreig
       matched_start: 1,
       continuation_energy: Math.min(density * BANDS[index].bin_count, hidden_energy) * db_to_power(-slope_db),
       slope_db,
-      segment_count: Math.min(MAXIMUM_SEGMENT_COUNT, Math.ceil(FINAL_DECAY_DB / slope_db))
+      segment_count: Math.min(MAX_SEGMENT_COUNT, Math.ceil(FINAL_DECAY_DB / slope_db))
     }
   })
 }
 
 // For a response in which no band has a measurable decay.
 export const plan_truncated_band = ({ energies, noise_energy }) => {
-  const audible_count = Math.max(MINIMUM_TRUNCATED_SEGMENT_COUNT, count_segments_above(energies, 2 * noise_energy))
-  const kept_energies = energies.subarray(0, Math.min(MAXIMUM_SEGMENT_COUNT, audible_count))
+  const audible_count = Math.max(MIN_TRUNCATED_SEGMENT_COUNT, count_segments_above(energies, 2 * noise_energy))
+  const kept_energies = energies.subarray(0, Math.min(MAX_SEGMENT_COUNT, audible_count))
   const gains = get_segment_gains({ energies: kept_energies, noise_energy })
   return { gains, matched_start: gains.length, continuation_energy: 0, slope_db: 0, segment_count: gains.length }
 }

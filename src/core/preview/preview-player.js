@@ -13,7 +13,7 @@ import { watch_for_stop_events } from './stop-events.js'
 const GUITAR_LOOP_ASSET = 'audio/guitar-loop.wav'
 const INITIAL_STATE = Object.freeze({ status: 'stopped', mix_percent: 30, length_percent: 100, error: null })
 const PLAYBACK_FAILURE = Object.freeze({
-  message: 'The preview could not be played',
+  message: 'The preview couldn’t be played',
   detail: 'End any call in progress, then try again.'
 })
 

@@ -4,7 +4,7 @@
 import { FRAMES_PER_READ, read_frames } from '#core/audio-file/read-audio-file.js'
 import { read_audio_header } from '#core/audio-file/read-audio-header.js'
 import { create_unsupported_error } from '#core/audio-file/unsupported-file.js'
-import { CHUNK_FRAME_COUNT } from '#core/dsp/chunks.js'
+import { CHUNK_FRAME_COUNT, slice_channels } from '#core/dsp/chunks.js'
 import { apply_fade_out } from '#core/dsp/fades.js'
 import { get_peak } from '#core/dsp/levels.js'
 import { create_resampler } from '#core/dsp/resample.js'
@@ -50,7 +50,7 @@ const read_resampled = async ({ files, path, header, frame_count, run_task, sign
 
   function * resample_block ({ block, start_frame }) {
     for (let offset = 0; offset < block[0].length; offset += CHUNK_FRAME_COUNT) {
-      const chunk = block.map((samples) => samples.subarray(offset, offset + CHUNK_FRAME_COUNT))
+      const chunk = slice_channels(block, offset, offset + CHUNK_FRAME_COUNT)
       is_silent = is_silent && chunk.every((samples) => get_peak(samples) <= silence_threshold)
       append_output(yield * resampler.push({ channels: chunk }))
       yield (start_frame + offset + chunk[0].length) / frame_count

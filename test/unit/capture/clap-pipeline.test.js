@@ -1,9 +1,9 @@
-import fast_check from 'fast-check'
+import fc from 'fast-check'
 
-import { create_capture_pipeline } from '#core/capture/pipeline/capture-pipeline.js'
-import { create_white_noise } from '#core/dsp/random.js'
+import { create_capture_pipeline, process_recording } from '#core/capture/pipeline/capture-pipeline.js'
 import { WARNINGS } from '#core/rooms/warnings.js'
 import { run_steps } from '#dev/run-steps.js'
+import { create_white_noise } from '#dev/simulation/white-noise.js'
 import { capture_recording, create_route } from '#test/support/captures.js'
 import { get_band, get_error_percent, measure_energy_db } from '#test/support/reverb-measurements.js'
 import { concatenate_signals, create_decay, mix_signals } from '#test/support/signals.js'
@@ -67,6 +67,12 @@ test.each([
   await expect(capture_sounds(options)).rejects.toMatchObject({ message: 'No clap heard', detail })
 })
 
+test('a route that names no input still gives a room', () => {
+  const route = { ...create_route('builtin'), input: null }
+  const recording = record_sounds({ sounds: [create_clap({})] })
+  expect(run_steps(process_recording({ ...recording, method: 'clap', route })).draft.metadata.inputDevice).toBe('')
+})
+
 test('a clipped clap fails as too loud', async () => {
   await expect(capture_sounds({ sounds: [create_clap({ peak: 1 })] })).rejects.toThrow('Too loud')
 })
@@ -95,16 +101,16 @@ test('a room that decays for longer is cut at 8 s', async () => {
 })
 
 test('any detected sound gives finite samples and metadata', async () => {
-  const sound = fast_check.record({
-    level: fast_check.constantFrom(0, 1e-30, 1e-6, 0.01, 0.2),
-    frame_count: fast_check.integer({ min: 1, max: 30000 }),
-    is_constant: fast_check.boolean()
+  const sound = fc.record({
+    level: fc.constantFrom(0, 1e-30, 1e-6, 0.01, 0.2),
+    frame_count: fc.integer({ min: 1, max: 30000 }),
+    is_constant: fc.boolean()
   })
   const create_sound = ({ level, frame_count, is_constant }) => is_constant
     ? new Float32Array(frame_count).fill(level)
     : create_white_noise({ frame_count, seed: frame_count, rms: level / 2 })
 
-  await fast_check.assert(fast_check.asyncProperty(fast_check.array(sound, { maxLength: 4 }), async (parts) => {
+  await fc.assert(fc.asyncProperty(fc.array(sound, { maxLength: 4 }), async (parts) => {
     const samples = concatenate_signals(new Float32Array(20000), Float32Array.of(0.5), ...parts.map(create_sound))
     const { draft } = await capture_sounds({ sounds: [samples], duration_sec: 1.5, noise_rms: 0 })
     const { channels, metadata } = draft

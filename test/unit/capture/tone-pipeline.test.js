@@ -4,11 +4,11 @@ import { create_capture_pipeline } from '#core/capture/pipeline/capture-pipeline
 import { design_high_pass, design_low_pass } from '#core/dsp/filter-design.js'
 import { create_filter } from '#core/dsp/filter.js'
 import { apply_gain, get_energy, get_peak } from '#core/dsp/levels.js'
-import { create_white_noise } from '#core/dsp/random.js'
 import { create_sweep } from '#core/dsp/sweep.js'
 import { WARNINGS } from '#core/rooms/warnings.js'
 import { run_steps } from '#dev/run-steps.js'
 import { convolve } from '#dev/simulation/convolve.js'
+import { create_white_noise } from '#dev/simulation/white-noise.js'
 import { capture_recording, create_route } from '#test/support/captures.js'
 import { get_band, get_error_percent, measure_energy_db } from '#test/support/reverb-measurements.js'
 import {
@@ -227,12 +227,22 @@ test.each([
   await expect(capture).rejects.toMatchObject({ name: 'UserError', message })
 })
 
-test('a space without reverb gives a finite room and the low-signal warning', async () => {
-  const [direct] = record_sweep({ impulses: [create_impulse({ frame_count: 1 })] }).channels
-  const noise = create_white_noise({ frame_count: FRAME_COUNT, seed: 3, rms: 0.05 })
-  const { draft: { metadata, warnings } } = await capture_samples(mix_signals(direct, noise), { device: 'usb' })
-  expect([metadata.rt60Sec, metadata.wetGain, ...metadata.decayCurveL].every(Number.isFinite)).toBe(true)
-  expect(warnings).toEqual([WARNINGS.low_signal])
+describe('a space without reverb', () => {
+  let draft
+  beforeAll(async () => {
+    const [direct] = record_sweep({ impulses: [create_impulse({ frame_count: 1 })] }).channels
+    const noise = create_white_noise({ frame_count: FRAME_COUNT, seed: 3, rms: 0.05 })
+    draft = (await capture_samples(mix_signals(direct, noise), { device: 'usb' })).draft
+  })
+
+  test('gives finite metadata', () => {
+    const { rt60Sec, wetGain, decayCurveL } = draft.metadata
+    expect([rt60Sec, wetGain, ...decayCurveL].every(Number.isFinite)).toBe(true)
+  })
+
+  test('raises the low-signal warning', () => {
+    expect(draft.warnings).toEqual([WARNINGS.low_signal])
+  })
 })
 
 test('a sample at -0.1 dBFS fails the capture in the push that holds it', () => {

@@ -35,11 +35,11 @@ test('the artefacts that follow an impulse by 50 ms or more total less than -90 
 
 describe('while the recording arrives', () => {
   const arriving = recording.map(() => new Float32Array(FRAME_COUNT))
-  const { response, follow_recording } = prepare_deconvolver(arriving)
+  const { response, process_new_frames } = prepare_deconvolver(arriving)
   let ready_count = 0
   for (let end = 1920; end <= FRAME_COUNT; end += 1920) {
     arriving.forEach((samples, index) => samples.set(recording[index].subarray(end - 1920, end), end - 1920))
-    ready_count = run_steps(follow_recording({ recorded_frame_count: end }))
+    ready_count = run_steps(process_new_frames({ recorded_frame_count: end }))
   }
 
   test('at least 2.7 s of the 3 s tail are deconvolved', () => {

@@ -3,8 +3,8 @@ import { measure_band_pass_envelope } from '#core/dsp/band-pass-envelope.js'
 import { design_band_pass, design_high_pass, design_low_pass } from '#core/dsp/filter-design.js'
 import { create_filter } from '#core/dsp/filter.js'
 import { get_energy } from '#core/dsp/levels.js'
-import { create_white_noise } from '#core/dsp/random.js'
 import { run_steps } from '#dev/run-steps.js'
+import { create_white_noise } from '#dev/simulation/white-noise.js'
 import { concatenate_signals, create_impulse, get_error_db } from '#test/support/signals.js'
 
 const block_frame_count = 64

@@ -2,7 +2,7 @@ import fc from 'fast-check'
 import FFT from 'fft.js'
 
 import { create_fft, get_next_power_of_two } from '#core/dsp/fft.js'
-import { create_white_noise } from '#core/dsp/random.js'
+import { create_white_noise } from '#dev/simulation/white-noise.js'
 import { get_error_db } from '#test/support/signals.js'
 
 const MAX_ERROR_DB = -130

@@ -3,8 +3,8 @@ import fc from 'fast-check'
 import { design_band_pass, design_high_pass, design_low_pass } from '#core/dsp/filter-design.js'
 import { create_filter } from '#core/dsp/filter.js'
 import { halve_sample_rate } from '#core/dsp/half-band.js'
-import { create_white_noise } from '#core/dsp/random.js'
 import { run_steps } from '#dev/run-steps.js'
+import { create_white_noise } from '#dev/simulation/white-noise.js'
 import { concatenate_signals, create_impulse, create_sine, get_rms_db } from '#test/support/signals.js'
 
 const PROPERTY_OPTIONS = { seed: 2, numRuns: 25 }

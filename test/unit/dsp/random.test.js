@@ -1,4 +1,5 @@
-import { create_random, create_white_noise } from '#core/dsp/random.js'
+import { create_random } from '#core/dsp/random.js'
+import { create_white_noise } from '#dev/simulation/white-noise.js'
 import { get_rms } from '#test/support/signals.js'
 
 const frame_count = 100_000

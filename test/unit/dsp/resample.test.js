@@ -1,9 +1,9 @@
 import fc from 'fast-check'
 
 import { get_peak } from '#core/dsp/levels.js'
-import { create_white_noise } from '#core/dsp/random.js'
 import { create_resampler, resample } from '#core/dsp/resample.js'
 import { run_steps } from '#dev/run-steps.js'
+import { create_white_noise } from '#dev/simulation/white-noise.js'
 import { concatenate_signals, create_sine, get_error_db, get_rms_db } from '#test/support/signals.js'
 
 const PROPERTY_OPTIONS = { seed: 3, numRuns: 60 }

@@ -1,8 +1,8 @@
 import { BANDS } from '#core/dsp/bands.js'
 import { measure_noise_floors } from '#core/dsp/noise-floor.js'
-import { create_white_noise } from '#core/dsp/random.js'
 import { create_spectrogram, synthesise_segments } from '#core/dsp/spectrogram.js'
 import { run_steps } from '#dev/run-steps.js'
+import { create_white_noise } from '#dev/simulation/white-noise.js'
 import { create_decay, get_error_db, mix_signals } from '#test/support/signals.js'
 
 // Unit white noise through a sine window of 1024 points has an energy of 512 in each bin.

@@ -65,7 +65,7 @@ describe('play', () => {
     jest.spyOn(audio, 'open_playback').mockRejectedValueOnce(new Error('Session activation failed'))
     await player.play(ROOM)
 
-    expect(get_state().error.message).toBe('The preview could not be played')
+    expect(get_state().error.message).toBe('The preview couldn’t be played')
   })
 
   test('works again after the playback session failed to open', async () => {

@@ -1,11 +1,11 @@
 // From a raw recording to a draft, for both capture methods. The recording is processed as it arrives, so little is
 // left to do when it ends. docs/signal-processing.md explains the steps.
 
+import { slice_channels } from '#core/dsp/chunks.js'
 import { get_energy } from '#core/dsp/levels.js'
 import { create_draft } from '#core/rooms/draft.js'
 import { WARNINGS } from '#core/rooms/warnings.js'
 import { create_clap_capture } from './clap-capture.js'
-import { create_input_level, slice_channels } from './input-level.js'
 import { create_tone_capture } from './tone-capture.js'
 
 const CAPTURE_FACTORIES = { tone: create_tone_capture, clap: create_clap_capture }
@@ -23,11 +23,10 @@ const list_warnings = ({ is_disturbed, snr_db }) =>
 
 // `compensation` is the stored response of the speaker and microphone, or null for no correction.
 export const create_capture_pipeline = ({ method, sample_rate, channel_count, route, compensation = null }) => {
-  const input_level = create_input_level()
   let capture = null
 
   function * create_capture () {
-    capture = yield * CAPTURE_FACTORIES[method]({ sample_rate, channel_count, route, compensation, input_level })
+    capture = yield * CAPTURE_FACTORIES[method]({ sample_rate, channel_count, route, compensation })
   }
   const preparation = create_capture()
 
@@ -44,12 +43,7 @@ export const create_capture_pipeline = ({ method, sample_rate, channel_count, ro
     }
   }
 
-  const get_status = () => ({
-    is_complete: false,
-    clap_detected: false,
-    ...capture?.get_status(),
-    peak_dbfs: input_level.get_peak_dbfs()
-  })
+  const get_status = () => capture?.get_status() ?? { is_complete: false, clap_detected: false }
 
   // Returns { draft, latency_frames }. The latency is counted at 48 kHz, and is null for a clap.
   function * finish () {
@@ -60,7 +54,7 @@ export const create_capture_pipeline = ({ method, sample_rate, channel_count, ro
     const draft = yield * create_draft({
       channels: reverb.channels,
       source: method,
-      input_device: route.input.name,
+      input_device: route.input?.name ?? '',
       output_device: method === 'tone' ? route.output.name : null,
       corrected: method === 'tone' && compensation !== null,
       warnings: list_warnings(reverb),

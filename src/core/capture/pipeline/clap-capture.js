@@ -1,18 +1,20 @@
 // The clap method: wait for a clap, record its tail, and take that as the impulse response.
 
-import { CAPTURE_FAILURES, create_capture_error } from '#core/capture/messages.js'
+import { CAPTURE_FAILURES } from '#core/capture/messages.js'
 import { CLAP_TAIL_SEC, CLAP_THRESHOLD_DBFS, CLAP_WINDOW_SEC, NOISE_REFERENCE_SEC } from '#core/capture/timings.js'
 import { delimit_bands } from '#core/dsp/band-decays.js'
 import { count_segments } from '#core/dsp/bands.js'
+import { slice_channels } from '#core/dsp/chunks.js'
 import { db_to_amplitude } from '#core/dsp/decibels.js'
 import { BACKGROUND_LEAD_FRAMES, find_direct_peak } from '#core/dsp/direct-sound.js'
 import { create_clap_equaliser } from '#core/dsp/equalisers.js'
 import { get_peak } from '#core/dsp/levels.js'
 import { measure_noise_floors } from '#core/dsp/noise-floor.js'
-import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
+import { count_frames, ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
 import { get_median } from '#core/dsp/statistics.js'
-import { slice_channels } from './input-level.js'
-import { count_frames, create_recording_buffer } from './recording-buffer.js'
+import { create_user_error } from '#core/errors.js'
+import { create_input_level } from './input-level.js'
+import { create_recording_buffer } from './recording-buffer.js'
 import { isolate_reflections, REQUIRED_REFLECTIONS_SEC } from './reflections.js'
 import { build_reverb } from './reverb-builder.js'
 
@@ -49,11 +51,12 @@ function * create_no_clap_error (recording) {
     yield
   }
   const was_audible = Math.max(...peaks) > get_median(peaks) * AUDIBLE_CLAP_RATIO
-  return create_capture_error(was_audible ? CAPTURE_FAILURES.quiet_clap : CAPTURE_FAILURES.no_clap)
+  return create_user_error(was_audible ? CAPTURE_FAILURES.quiet_clap : CAPTURE_FAILURES.no_clap)
 }
 
-export function * create_clap_capture ({ sample_rate, channel_count, input_level }) {
+export function * create_clap_capture ({ sample_rate, channel_count }) {
   const capacity_sec = CLAP_WINDOW_SEC + CLAP_TAIL_SEC
+  const input_level = create_input_level()
   const recording = create_recording_buffer({ sample_rate, channel_count, capacity_sec })
   yield
   const equaliser = create_clap_equaliser()
@@ -93,7 +96,7 @@ export function * create_clap_capture ({ sample_rate, channel_count, input_level
     return { ...isolated, noise_energies, is_noise_brief }
   }
 
-  function * follow_recording () {
+  function * process_new_frames () {
     const frame_count = recording.get_frame_count()
     if (frame_count < count_frames(get_clap_time_sec() + LOCATING_SEC)) return
     reflections ??= yield * locate_reflections()
@@ -114,7 +117,7 @@ export function * create_clap_capture ({ sample_rate, channel_count, input_level
     yield * recording.append(accepted)
     yield
     if (clap_index === Infinity && received_count === window_end_index) throw yield * create_no_clap_error(recording)
-    yield * follow_recording()
+    yield * process_new_frames()
   }
 
   // Before an early clap the tap on Start can pass for noise, and at the end of the tail a long reverb can. Both
@@ -129,8 +132,8 @@ export function * create_clap_capture ({ sample_rate, channel_count, input_level
   function * finish () {
     yield * recording.close()
     if (clap_index === Infinity) throw yield * create_no_clap_error(recording)
-    yield * follow_recording()
-    if (reflections === null) throw create_capture_error(CAPTURE_FAILURES.too_short)
+    yield * process_new_frames()
+    if (reflections === null) throw create_user_error(CAPTURE_FAILURES.too_short)
 
     const bands = yield * delimit_bands({
       band_energies: reflections.spectrogram.get_band_energies(),

@@ -3,12 +3,10 @@
 import { design_high_pass } from '#core/dsp/filter-design.js'
 import { create_filter } from '#core/dsp/filter.js'
 import { create_resampler } from '#core/dsp/resample.js'
-import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
+import { count_frames } from '#core/dsp/sample-rate.js'
 
 // A converter's DC offset would leak into the lowest bands and count as their noise.
 const DC_CUTOFF_HZ = 10
-
-export const count_frames = (duration_sec) => Math.round(duration_sec * ROOM_SAMPLE_RATE)
 
 // `channels` are filled from the start. Whatever exceeds `capacity_sec` is dropped.
 export const create_recording_buffer = ({ sample_rate, channel_count, capacity_sec }) => {

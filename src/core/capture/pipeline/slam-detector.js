@@ -33,7 +33,7 @@ export const create_slam_detector = ({ recording }) => {
   const measure_block = (start) => get_sum(recording.channels.map((samples, index) =>
     get_energy(filters[index](samples.slice(start, start + BLOCK_FRAME_COUNT))))) / BLOCK_FRAME_COUNT
 
-  function * follow_recording () {
+  function * process_new_frames () {
     const block_count = Math.min(get_block_index(WATCH_END_SEC), recording.get_frame_count() / BLOCK_FRAME_COUNT)
     while (powers.length + 1 <= block_count) {
       powers.push(measure_block(powers.length * BLOCK_FRAME_COUNT))
@@ -55,5 +55,5 @@ export const create_slam_detector = ({ recording }) => {
     })
   }
 
-  return { follow_recording, has_slam }
+  return { process_new_frames, has_slam }
 }

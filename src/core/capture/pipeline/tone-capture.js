@@ -1,10 +1,13 @@
 // The tone method: a noise reference, then the sweep and its tail.
 
-import { CAPTURE_FAILURES, create_capture_error } from '#core/capture/messages.js'
+import { CAPTURE_FAILURES } from '#core/capture/messages.js'
+import { find_external_port } from '#core/capture/route-rules.js'
 import { NOISE_REFERENCE_SEC, SWEEP_SEC, TONE_TAIL_SEC } from '#core/capture/timings.js'
+import { slice_channels } from '#core/dsp/chunks.js'
 import { create_compensation_equaliser } from '#core/dsp/equalisers.js'
 import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
-import { slice_channels } from './input-level.js'
+import { create_user_error } from '#core/errors.js'
+import { create_input_level } from './input-level.js'
 import { create_recording_buffer } from './recording-buffer.js'
 import { build_reverb } from './reverb-builder.js'
 import { create_slam_detector } from './slam-detector.js'
@@ -13,9 +16,10 @@ import { create_tone_response } from './tone-response.js'
 const SWEEP_END_SEC = NOISE_REFERENCE_SEC + SWEEP_SEC
 const RECORDING_SEC = SWEEP_END_SEC + TONE_TAIL_SEC
 
-export function * create_tone_capture ({ sample_rate, channel_count, route, compensation, input_level }) {
+export function * create_tone_capture ({ sample_rate, channel_count, route, compensation }) {
   // Only then is the speaker centimetres from the microphone.
-  const is_builtin = route.input.type === 'builtin' && route.output.type === 'builtin'
+  const is_builtin = find_external_port({ method: 'tone', route }) === undefined
+  const input_level = create_input_level()
   const recording = create_recording_buffer({ sample_rate, channel_count, capacity_sec: RECORDING_SEC })
   yield
   const is_compensated = compensation !== null
@@ -35,12 +39,12 @@ export function * create_tone_capture ({ sample_rate, channel_count, route, comp
 
     yield * recording.append(accepted)
     yield
-    yield * slam_detector.follow_recording()
-    yield * response.follow_recording()
+    yield * slam_detector.process_new_frames()
+    yield * response.process_new_frames()
   }
 
   function * finish () {
-    if (received_count < SWEEP_END_SEC * sample_rate) throw create_capture_error(CAPTURE_FAILURES.too_short)
+    if (received_count < SWEEP_END_SEC * sample_rate) throw create_user_error(CAPTURE_FAILURES.too_short)
 
     yield * recording.close()
     const { latency_frames, ...measurement } = yield * response.complete_response()

@@ -1,7 +1,7 @@
 // The impulse response of a tone capture, computed while the recording arrives. By its end the first 2.5 s or so are
 // deconvolved and analysed, and more is computed only for a room that is still decaying then.
 
-import { CAPTURE_FAILURES, create_capture_error } from '#core/capture/messages.js'
+import { CAPTURE_FAILURES } from '#core/capture/messages.js'
 import { NOISE_REFERENCE_SEC } from '#core/capture/timings.js'
 import { delimit_bands } from '#core/dsp/band-decays.js'
 import { BANDS, count_segments, SEGMENT_HOP } from '#core/dsp/bands.js'
@@ -9,9 +9,9 @@ import { create_deconvolver } from '#core/dsp/deconvolution.js'
 import { BACKGROUND_LEAD_FRAMES, find_direct_peak, measure_prominence_db } from '#core/dsp/direct-sound.js'
 import { apply_power_gain } from '#core/dsp/equalisers.js'
 import { is_still_falling, measure_noise_floors } from '#core/dsp/noise-floor.js'
-import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
+import { count_frames, ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
 import { create_sweep, get_sweep_time_sec, SWEEP_END_HZ, SWEEP_START_HZ } from '#core/dsp/sweep.js'
-import { count_frames } from './recording-buffer.js'
+import { create_user_error } from '#core/errors.js'
 import { isolate_reflections, REQUIRED_REFLECTIONS_SEC } from './reflections.js'
 
 // The recording is cut at a buffer boundary, so the sweep can seem to start early. The latest arrival allows for
@@ -23,7 +23,7 @@ const ORIGIN_INDEX = BACKGROUND_LEAD_FRAMES - count_frames(EARLIEST_LATENCY_SEC)
 const SEARCH_END_INDEX = ORIGIN_INDEX + count_frames(LATEST_ARRIVAL_SEC)
 const LOCATING_FRAME_COUNT = SEARCH_END_INDEX + count_frames(REQUIRED_REFLECTIONS_SEC)
 // A phone's own speaker gives over 60 dB, and what leaks from headphones about 40 dB. Noise alone gives 13 dB.
-const MINIMUM_PROMINENCE_DB = { builtin: 50, external: 25 }
+const MIN_PROMINENCE_DB = { builtin: 50, external: 25 }
 const DIRECT_SOUND_MS = 5
 // The abrupt end of the recording smears over this much of the response.
 const RECORDING_END_MARGIN_SEC = 0.1
@@ -56,8 +56,8 @@ export function * create_tone_response ({ recording, equaliser, is_builtin }) {
     const peak_index = find_direct_peak({ channels, start: BACKGROUND_LEAD_FRAMES, end: SEARCH_END_INDEX })
     yield
     const prominence_db = Math.max(...channels.map((samples) => measure_prominence_db({ samples, peak_index })))
-    if (prominence_db < MINIMUM_PROMINENCE_DB[is_builtin ? 'builtin' : 'external']) {
-      throw create_capture_error(CAPTURE_FAILURES.no_tone)
+    if (prominence_db < MIN_PROMINENCE_DB[is_builtin ? 'builtin' : 'external']) {
+      throw create_user_error(CAPTURE_FAILURES.no_tone)
     }
 
     const isolated = isolate_reflections({ channels, peak_index, direct_sound_ms: DIRECT_SOUND_MS, equaliser })
@@ -72,9 +72,9 @@ export function * create_tone_response ({ recording, equaliser, is_builtin }) {
     yield * reflections.spectrogram.analyse_frames({ frame_count: frame_count - reflections.onset_index })
   }
 
-  function * follow_recording () {
+  function * process_new_frames () {
     const recorded_frame_count = recording.get_frame_count() - start_index
-    yield * analyse_response(yield * deconvolver.follow_recording({ recorded_frame_count }))
+    yield * analyse_response(yield * deconvolver.process_new_frames({ recorded_frame_count }))
   }
 
   // The later the sweep reaches a band, the less of that band's decay the recording holds.
@@ -85,7 +85,7 @@ export function * create_tone_response ({ recording, equaliser, is_builtin }) {
 
   // After the recording has ended. Returns { reflections, bands, latency_frames }.
   function * complete_response () {
-    yield * follow_recording()
+    yield * process_new_frames()
     yield * analyse_response(yield * deconvolver.extend_response({ frame_count: LOCATING_FRAME_COUNT }))
     const { spectrogram, noise_energies, onset_index, latency_frames } = reflections
     const { spectra } = spectrogram
@@ -108,5 +108,5 @@ export function * create_tone_response ({ recording, equaliser, is_builtin }) {
     }
   }
 
-  return { follow_recording, complete_response }
+  return { process_new_frames, complete_response }
 }
