@@ -4,9 +4,9 @@
 import { fileURLToPath } from 'node:url'
 
 import { write_wav_file } from '#core/audio-file/write-wav-file.js'
-import { SEGMENT_SIZE } from '#core/dsp/bands.js'
+import { SEGMENT_SIZE } from '#core/dsp/capture/bands.js'
+import { get_bass_roll_off, interpolate_curve } from '#core/dsp/capture/equalisers.js'
 import { db_to_amplitude } from '#core/dsp/decibels.js'
-import { get_bass_roll_off, interpolate_curve } from '#core/dsp/equalisers.js'
 import { apply_fade_out } from '#core/dsp/fades.js'
 import { create_fft } from '#core/dsp/fft.js'
 import { normalise_peak } from '#core/dsp/levels.js'

@@ -10,6 +10,7 @@ import { apply_gain, get_energy, get_peak } from '#core/dsp/levels.js'
 import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
 import { create_sweep } from '#core/dsp/sweep.js'
 import { run_steps } from '#dev/run-steps.js'
+
 import { digitise_sound } from './converter.js'
 import { convolve } from './convolve.js'
 import { apply_speaker, create_hardware } from './hardware.js'

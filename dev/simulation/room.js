@@ -2,13 +2,14 @@
 // impulse, at 48 kHz and without the direct sound. The reflections have unit gain in the mid band, which is the gain
 // of a direct sound that travels the critical distance.
 
+import { measure_band_rt60 } from '#core/dsp/analysis/rt60.js'
 import { apply_fade_in } from '#core/dsp/fades.js'
 import { design_band_pass } from '#core/dsp/filter-design.js'
 import { create_filter } from '#core/dsp/filter.js'
 import { apply_gain, get_energy, get_peak } from '#core/dsp/levels.js'
-import { measure_band_rt60 } from '#core/dsp/rt60.js'
 import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
 import { run_steps } from '#dev/run-steps.js'
+
 import { get_cached_fft, transform_channels } from './convolve.js'
 import { create_random_values } from './random-values.js'
 

@@ -4,6 +4,7 @@ import { db_to_amplitude } from '#core/dsp/decibels.js'
 import { design_high_pass, design_low_pass } from '#core/dsp/filter-design.js'
 import { create_filter } from '#core/dsp/filter.js'
 import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
+
 import { design_resonance } from './hardware.js'
 import { create_random_values } from './random-values.js'
 import { create_white_noise } from './white-noise.js'

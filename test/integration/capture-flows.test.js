@@ -1,6 +1,6 @@
 // Captures that reach Review, through the real session, engine and pipeline.
 
-import { measure_band_rt60 } from '#core/dsp/rt60.js'
+import { measure_band_rt60 } from '#core/dsp/analysis/rt60.js'
 import { WARNINGS } from '#core/rooms/warnings.js'
 import { run_steps } from '#dev/run-steps.js'
 import { create_hardware } from '#dev/simulation/hardware.js'

@@ -1,6 +1,7 @@
 // The exponential sine sweep that a tone capture plays (Farina's method).
 
 import { SWEEP_SEC } from '#core/capture/timings.js'
+
 import { for_each_chunk } from './chunks.js'
 import { db_to_amplitude } from './decibels.js'
 import { apply_fade_in, apply_fade_out } from './fades.js'

@@ -1,7 +1,7 @@
 // A draft is a finished impulse response with its metadata, before it has a name and an id. Captures, imports and
 // starter rooms all become one here.
 
-import { analyse_impulse } from '#core/dsp/impulse-analysis.js'
+import { analyse_impulse } from '#core/dsp/analysis/impulse-analysis.js'
 import { normalise_peak } from '#core/dsp/levels.js'
 import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
 

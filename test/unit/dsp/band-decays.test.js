@@ -1,11 +1,11 @@
 // These tests give every band an exact envelope, with one value per segment.
 
-import { delimit_bands } from '#core/dsp/band-decays.js'
-import { resolve_slopes } from '#core/dsp/band-slopes.js'
-import { BANDS } from '#core/dsp/bands.js'
-import { fit_decay } from '#core/dsp/decay-fit.js'
-import { get_residual_gains } from '#core/dsp/residual-correction.js'
-import { find_ringing_limits } from '#core/dsp/speaker-ringing.js'
+import { delimit_bands } from '#core/dsp/capture/band-decays.js'
+import { resolve_slopes } from '#core/dsp/capture/band-slopes.js'
+import { BANDS } from '#core/dsp/capture/bands.js'
+import { fit_decay } from '#core/dsp/capture/decay-fit.js'
+import { get_residual_gains } from '#core/dsp/capture/residual-correction.js'
+import { find_ringing_limits } from '#core/dsp/capture/speaker-ringing.js'
 import { run_steps } from '#dev/run-steps.js'
 
 const SLOPE_DB = 0.5

@@ -1,4 +1,4 @@
-import { analyse_impulse } from '#core/dsp/impulse-analysis.js'
+import { analyse_impulse } from '#core/dsp/analysis/impulse-analysis.js'
 import { run_steps } from '#dev/run-steps.js'
 import { concatenate_signals, create_decay } from '#test/support/signals.js'
 

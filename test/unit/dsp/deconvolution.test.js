@@ -1,4 +1,4 @@
-import { create_deconvolver } from '#core/dsp/deconvolution.js'
+import { create_deconvolver } from '#core/dsp/capture/deconvolution.js'
 import { design_band_pass } from '#core/dsp/filter-design.js'
 import { create_filter } from '#core/dsp/filter.js'
 import { get_energy } from '#core/dsp/levels.js'

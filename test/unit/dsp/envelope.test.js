@@ -1,5 +1,5 @@
-import { measure_audible_envelope } from '#core/dsp/audible-envelope.js'
-import { measure_band_pass_envelope } from '#core/dsp/band-pass-envelope.js'
+import { measure_audible_envelope } from '#core/dsp/analysis/audible-envelope.js'
+import { measure_band_pass_envelope } from '#core/dsp/analysis/band-pass-envelope.js'
 import { design_band_pass, design_high_pass, design_low_pass } from '#core/dsp/filter-design.js'
 import { create_filter } from '#core/dsp/filter.js'
 import { get_energy } from '#core/dsp/levels.js'

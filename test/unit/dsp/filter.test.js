@@ -1,8 +1,8 @@
 import fc from 'fast-check'
 
+import { halve_sample_rate } from '#core/dsp/analysis/half-band.js'
 import { design_band_pass, design_high_pass, design_low_pass } from '#core/dsp/filter-design.js'
 import { create_filter } from '#core/dsp/filter.js'
-import { halve_sample_rate } from '#core/dsp/half-band.js'
 import { run_steps } from '#dev/run-steps.js'
 import { create_white_noise } from '#dev/simulation/white-noise.js'
 import { concatenate_signals, create_impulse, create_sine, get_rms_db } from '#test/support/signals.js'

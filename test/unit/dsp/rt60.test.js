@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 
+import { analyse_impulse } from '#core/dsp/analysis/impulse-analysis.js'
 import { db_to_amplitude } from '#core/dsp/decibels.js'
-import { analyse_impulse } from '#core/dsp/impulse-analysis.js'
 import { get_energy } from '#core/dsp/levels.js'
 import { OCTAVE_CENTRES_HZ } from '#core/dsp/octaves.js'
 import { run_steps } from '#dev/run-steps.js'

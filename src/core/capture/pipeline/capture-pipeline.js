@@ -5,6 +5,7 @@ import { slice_channels } from '#core/dsp/chunks.js'
 import { get_energy } from '#core/dsp/levels.js'
 import { create_draft } from '#core/rooms/draft.js'
 import { WARNINGS } from '#core/rooms/warnings.js'
+
 import { create_clap_capture } from './clap-capture.js'
 import { create_tone_capture } from './tone-capture.js'
 

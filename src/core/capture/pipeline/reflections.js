@@ -1,8 +1,8 @@
 // Isolates the room in a response whose direct peak is known.
 
-import { select_channel_indices } from '#core/dsp/channel-selection.js'
-import { PRE_PEAK_FRAME_COUNT, remove_direct_sound } from '#core/dsp/direct-sound.js'
-import { create_spectrogram } from '#core/dsp/spectrogram.js'
+import { select_channel_indices } from '#core/dsp/capture/channel-selection.js'
+import { PRE_PEAK_FRAME_COUNT, remove_direct_sound } from '#core/dsp/capture/direct-sound.js'
+import { create_spectrogram } from '#core/dsp/capture/spectrogram.js'
 
 // This much of the response must follow the direct peak.
 export const REQUIRED_REFLECTIONS_SEC = 0.11

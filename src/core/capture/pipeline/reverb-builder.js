@@ -1,15 +1,15 @@
 // The steps that both capture methods share: from the spectrogram of the recorded reflections to a stereo reverb that
 // holds no recorded noise.
 
-import { FIRST_FULL_SEGMENT, measure_band_decays } from '#core/dsp/band-decays.js'
-import { BANDS, select_bands, SIGNAL_RANGE } from '#core/dsp/bands.js'
-import { decorrelate_mono } from '#core/dsp/decorrelation.js'
+import { FIRST_FULL_SEGMENT, measure_band_decays } from '#core/dsp/capture/band-decays.js'
+import { BANDS, select_bands, SIGNAL_RANGE } from '#core/dsp/capture/bands.js'
+import { decorrelate_mono } from '#core/dsp/capture/decorrelation.js'
+import { find_foreign_bass, get_residual_gains } from '#core/dsp/capture/residual-correction.js'
+import { find_ringing_limits } from '#core/dsp/capture/speaker-ringing.js'
+import { plan_continued_band, plan_truncated_band, replace_lost_bass } from '#core/dsp/capture/tail-plan.js'
+import { synthesise_response } from '#core/dsp/capture/tail-synthesis.js'
 import { OCTAVE_CENTRES_HZ } from '#core/dsp/octaves.js'
-import { find_foreign_bass, get_residual_gains } from '#core/dsp/residual-correction.js'
-import { find_ringing_limits } from '#core/dsp/speaker-ringing.js'
 import { get_median } from '#core/dsp/statistics.js'
-import { plan_continued_band, plan_truncated_band, replace_lost_bass } from '#core/dsp/tail-plan.js'
-import { synthesise_response } from '#core/dsp/tail-synthesis.js'
 
 // An octave's RT60 is reported when 12 dB of its decay were recorded at least 6 dB above the noise.
 const REPORTED_SNR_DB = 17

@@ -3,10 +3,11 @@
 import { CAPTURE_FAILURES } from '#core/capture/messages.js'
 import { find_external_port } from '#core/capture/route-rules.js'
 import { NOISE_REFERENCE_SEC, SWEEP_SEC, TONE_TAIL_SEC } from '#core/capture/timings.js'
+import { create_compensation_equaliser } from '#core/dsp/capture/equalisers.js'
 import { slice_channels } from '#core/dsp/chunks.js'
-import { create_compensation_equaliser } from '#core/dsp/equalisers.js'
 import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
 import { create_user_error } from '#core/errors.js'
+
 import { create_input_level } from './input-level.js'
 import { create_recording_buffer } from './recording-buffer.js'
 import { build_reverb } from './reverb-builder.js'

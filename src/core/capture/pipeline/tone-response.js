@@ -3,15 +3,16 @@
 
 import { CAPTURE_FAILURES } from '#core/capture/messages.js'
 import { NOISE_REFERENCE_SEC } from '#core/capture/timings.js'
-import { delimit_bands } from '#core/dsp/band-decays.js'
-import { BANDS, count_segments, SEGMENT_HOP } from '#core/dsp/bands.js'
-import { create_deconvolver } from '#core/dsp/deconvolution.js'
-import { BACKGROUND_LEAD_FRAMES, find_direct_peak, measure_prominence_db } from '#core/dsp/direct-sound.js'
-import { apply_power_gain } from '#core/dsp/equalisers.js'
-import { is_still_falling, measure_noise_floors } from '#core/dsp/noise-floor.js'
+import { delimit_bands } from '#core/dsp/capture/band-decays.js'
+import { BANDS, count_segments, SEGMENT_HOP } from '#core/dsp/capture/bands.js'
+import { create_deconvolver } from '#core/dsp/capture/deconvolution.js'
+import { BACKGROUND_LEAD_FRAMES, find_direct_peak, measure_prominence_db } from '#core/dsp/capture/direct-sound.js'
+import { apply_power_gain } from '#core/dsp/capture/equalisers.js'
+import { is_still_falling, measure_noise_floors } from '#core/dsp/capture/noise-floor.js'
 import { count_frames, ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
 import { create_sweep, get_sweep_time_sec, SWEEP_END_HZ, SWEEP_START_HZ } from '#core/dsp/sweep.js'
 import { create_user_error } from '#core/errors.js'
+
 import { isolate_reflections, REQUIRED_REFLECTIONS_SEC } from './reflections.js'
 
 // The recording is cut at a buffer boundary, so the sweep can seem to start early. The latest arrival allows for

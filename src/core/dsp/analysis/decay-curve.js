@@ -1,6 +1,7 @@
 // The stored decay curve: the energy that remains, in dB below the total, at evenly spaced times.
 
-import { power_to_db } from './decibels.js'
+import { power_to_db } from '#core/dsp/decibels.js'
+
 import { integrate_backward } from './envelope.js'
 
 const POINT_COUNT = 64

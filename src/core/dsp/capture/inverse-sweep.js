@@ -4,9 +4,9 @@
 // A partition covers a quarter of an octave. Neighbours are crossfaded, so its spectrum is negligible outside that
 // range and only those bins are kept: all 40 partitions together cost as many multiplications as three full spectra.
 
-import { apply_fade_in } from './fades.js'
-import { measure_peak } from './levels.js'
-import { ROOM_SAMPLE_RATE } from './sample-rate.js'
+import { apply_fade_in } from '#core/dsp/fades.js'
+import { measure_peak } from '#core/dsp/levels.js'
+import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
 
 export const PARTITION_FFT_SIZE = 16384
 const CROSSFADE_FRAME_COUNT = 2048

@@ -2,9 +2,10 @@
 // reverb has the spectrum of the source and the microphone alone, because nothing has been absorbed yet. So the initial
 // energies of a well equalised capture are level, and the room's own colour lies in its decay rates.
 
+import { db_to_power } from '#core/dsp/decibels.js'
+import { get_median } from '#core/dsp/statistics.js'
+
 import { BANDS, SIGNAL_RANGE, select_bands } from './bands.js'
-import { db_to_power } from './decibels.js'
-import { get_median } from './statistics.js'
 
 // No room is perfectly diffuse, least of all in the bass, so the correction is bounded. A peak is more audible than a
 // dip, and weak bass is mostly noise.

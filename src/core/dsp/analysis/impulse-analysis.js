@@ -1,15 +1,17 @@
 // Measures a peak-normalised 48 kHz impulse response: RT60, RT60 by octave, decay curves and wet gain. The samples are
 // not changed.
 
+import { for_each_chunk, map_channels, slice_channels } from '#core/dsp/chunks.js'
+import { OCTAVE_CENTRES_HZ } from '#core/dsp/octaves.js'
+import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
+
 import { measure_audible_envelope } from './audible-envelope.js'
-import { for_each_chunk, map_channels, slice_channels } from './chunks.js'
 import { create_decay_curve } from './decay-curve.js'
 import { find_dominant_direct_sound_end } from './decay-range.js'
 import { add_envelopes, get_block_frame_count } from './envelope.js'
 import { halve_sample_rate } from './half-band.js'
-import { measure_octave_rt60, OCTAVE_CENTRES_HZ } from './octaves.js'
+import { measure_octave_rt60 } from './octave-rt60.js'
 import { estimate_rt60 } from './rt60.js'
-import { ROOM_SAMPLE_RATE } from './sample-rate.js'
 import { measure_wet_gain } from './wet-gain.js'
 
 const ALL_OCTAVES = OCTAVE_CENTRES_HZ.map(() => true)

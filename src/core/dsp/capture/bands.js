@@ -1,7 +1,7 @@
 // The time-frequency grid on which a captured decay is measured and repaired. A segment is one window of the
 // short-time Fourier transform; segment n is centred on frame n * SEGMENT_HOP.
 
-import { ROOM_SAMPLE_RATE } from './sample-rate.js'
+import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
 
 export const SEGMENT_SIZE = 1024
 export const SEGMENT_HOP = SEGMENT_SIZE / 2

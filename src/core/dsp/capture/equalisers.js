@@ -1,8 +1,9 @@
 // The two spectral corrections of a capture, as spectra for spectrogram.js to multiply with.
 
+import { db_to_amplitude } from '#core/dsp/decibels.js'
+import { create_fft } from '#core/dsp/fft.js'
+
 import { BIN_WIDTH_HZ, SEGMENT_SIZE } from './bands.js'
-import { db_to_amplitude } from './decibels.js'
-import { create_fft } from './fft.js'
 import { create_spectrum } from './spectrogram.js'
 
 // [frequency in Hz, power density in dB relative to 1 kHz]: the mean over eight hand positions in Lai, Lee,

@@ -1,8 +1,9 @@
 // Short-time Fourier analysis and synthesis with a sine window, which reconstructs exactly at half overlap. A spectrum
 // is [real, imag] of the transform of left + i * right; the right channel of a mono signal is silent.
 
+import { create_fft } from '#core/dsp/fft.js'
+
 import { BANDS, SEGMENT_HOP, SEGMENT_SIZE } from './bands.js'
-import { create_fft } from './fft.js'
 
 // A segment takes under 1 ms on Hermes.
 const SEGMENTS_PER_STEP = 8

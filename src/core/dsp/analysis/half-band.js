@@ -2,8 +2,8 @@
 // of first-order all-passes that run at the output rate. It is flat within 0.001 dB up to a sixth of the input rate,
 // and what aliases into that range is 68 dB down. Its phase is not linear, so it never touches stored audio.
 
-import { for_each_chunk } from './chunks.js'
-import { DENORMAL_OFFSET } from './filter.js'
+import { for_each_chunk } from '#core/dsp/chunks.js'
+import { DENORMAL_OFFSET } from '#core/dsp/filter.js'
 
 // The first and the last filter the odd frames; the middle one filters the even frames.
 const ALL_PASS_COEFFICIENTS = [0.09210888101944568, 0.34342775832167655, 0.7312544567111052]

@@ -1,7 +1,7 @@
 // The energy envelope of a signal through the three sections of design_band_pass.
 
-import { for_each_chunk } from './chunks.js'
-import { DENORMAL_OFFSET } from './filter.js'
+import { for_each_chunk } from '#core/dsp/chunks.js'
+import { DENORMAL_OFFSET } from '#core/dsp/filter.js'
 
 // The sections are unrolled so that a sample is read once and never written. With b0 factored out, each numerator is
 // (1, 0, -1). Section n has the output yn and the negated state s1_n, s2_n.

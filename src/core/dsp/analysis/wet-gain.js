@@ -2,8 +2,8 @@
 // the room's energy spectrum, averaged over the logarithm of frequency and over the channels. The spectrum is a sum
 // over time, never a mean, so added silence cannot change it.
 
-import { create_fft } from './fft.js'
-import { ROOM_SAMPLE_RATE } from './sample-rate.js'
+import { create_fft } from '#core/dsp/fft.js'
+import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
 
 const LOW_HZ = 100
 const HIGH_HZ = 8000

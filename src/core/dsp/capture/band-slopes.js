@@ -1,8 +1,9 @@
 // Turns the separate fits of the bands into one slope for every band. A narrow band of a short or noisy decay holds
 // few independent values, so its own fit is uncertain, while a room's decay changes only gradually with frequency.
 
+import { get_median, get_sum } from '#core/dsp/statistics.js'
+
 import { BANDS, count_segments, LONGEST_RELATIVE_DECAY, select_bands } from './bands.js'
-import { get_median, get_sum } from './statistics.js'
 
 // The prior: ln(slope) rises by 0.08 ± 0.05 per octave, and departs from that line with the square of the distance
 // in octaves and by a little more in each band.

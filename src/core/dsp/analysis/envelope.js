@@ -1,7 +1,7 @@
 // Energy envelopes: the energy of a filtered signal in short consecutive blocks. All decay analysis works on these, so
 // each sample is visited once per band.
 
-import { get_next_power_of_two } from './fft.js'
+import { get_next_power_of_two } from '#core/dsp/fft.js'
 
 // Blocks last about a millisecond. A short signal gets shorter ones, since its whole decay may take a few milliseconds.
 const BLOCK_SEC = 0.001

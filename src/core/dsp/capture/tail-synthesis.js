@@ -1,13 +1,14 @@
 // Builds the final response from the plans of tail-plan.js: each band's kept segments, then seeded noise with the
 // spectrum, stereo balance, level and slope at which the recording left off.
 
+import { db_to_amplitude } from '#core/dsp/decibels.js'
+import { apply_fade_out } from '#core/dsp/fades.js'
+import { create_random } from '#core/dsp/random.js'
+import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
+import { get_sum } from '#core/dsp/statistics.js'
+
 import { BANDS, SEGMENT_SIZE } from './bands.js'
-import { db_to_amplitude } from './decibels.js'
-import { apply_fade_out } from './fades.js'
-import { create_random } from './random.js'
-import { ROOM_SAMPLE_RATE } from './sample-rate.js'
 import { synthesise_segments } from './spectrogram.js'
-import { get_sum } from './statistics.js'
 
 const NOISE_SEED = 1
 // Each band of each segment reads a random stretch of one table, which is far cheaper than a sine per bin.

@@ -1,7 +1,7 @@
 // Makes a stereo pair from a mono response with one Schroeder all-pass per side. Each side keeps the magnitude
 // spectrum, the sides correlate by 0.2, and their sum has no notch. A cascade of all-passes would cancel in mono.
 
-import { CHUNK_FRAME_COUNT } from './chunks.js'
+import { CHUNK_FRAME_COUNT } from '#core/dsp/chunks.js'
 
 // A prime, about 7 ms: too short to be heard as an echo.
 const DELAY_FRAMES = 331

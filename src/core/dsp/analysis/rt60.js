@@ -1,13 +1,14 @@
 // Reverberation time as T20 x 3 (ISO 3382): a least-squares line through Schroeder's backward integral between -5 and
 // -25 dB, extrapolated to 60 dB. A signal without a decay gives 0, never NaN or Infinity.
 
+import { map_channels } from '#core/dsp/chunks.js'
+import { db_to_power, power_to_db } from '#core/dsp/decibels.js'
+import { design_band_pass } from '#core/dsp/filter-design.js'
+import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
+
 import { measure_band_pass_envelope } from './band-pass-envelope.js'
-import { map_channels } from './chunks.js'
 import { find_decay_end, find_onset } from './decay-range.js'
-import { db_to_power, power_to_db } from './decibels.js'
 import { add_envelopes, get_block_frame_count, integrate_backward } from './envelope.js'
-import { design_band_pass } from './filter-design.js'
-import { ROOM_SAMPLE_RATE } from './sample-rate.js'
 
 const FIT_START_DB = -5
 const FIT_END_DB = -25

@@ -3,9 +3,10 @@
 // An echo also rises, but in all bands at once. Deconvolution delays each band of a foreign sound differently, so in
 // a tone capture the two can be told apart at any time. After a clap they cannot, and a late rise counts as foreign.
 
+import { power_to_db } from '#core/dsp/decibels.js'
+import { get_median, list_block_means } from '#core/dsp/statistics.js'
+
 import { BANDS, count_segments, LONGEST_RELATIVE_DECAY } from './bands.js'
-import { power_to_db } from './decibels.js'
-import { get_median, list_block_means } from './statistics.js'
 
 const BLOCK_SEGMENT_COUNT = count_segments(0.043)
 // The first block holds the build-up of the reverb and the ringing of the speaker.

@@ -1,10 +1,11 @@
 // Limits the ringing of a phone's speaker and chassis. The direct sound is up to 46 dB above the reverb, so a
 // resonance is still far louder than the room after the direct sound itself has been removed.
 
+import { db_to_power } from '#core/dsp/decibels.js'
+import { get_quantile } from '#core/dsp/statistics.js'
+
 import { FIRST_FULL_SEGMENT, measure_band_decays } from './band-decays.js'
 import { BANDS, count_segments } from './bands.js'
-import { db_to_power } from './decibels.js'
-import { get_quantile } from './statistics.js'
 
 // Segment 0, and those centred in the first 64 ms.
 const RINGING_SEGMENT_COUNT = 1 + count_segments(0.064)

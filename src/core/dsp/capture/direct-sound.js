@@ -1,11 +1,11 @@
 // Finds the direct sound of a captured response, which sets the time origin, and removes it: it describes the phone or
 // the hands, and the dry signal takes its place in the mix.
 
-import { power_to_db } from './decibels.js'
-import { apply_fade_in } from './fades.js'
-import { get_energy, get_peak } from './levels.js'
-import { ROOM_SAMPLE_RATE } from './sample-rate.js'
-import { get_median, measure_blocks } from './statistics.js'
+import { power_to_db } from '#core/dsp/decibels.js'
+import { apply_fade_in } from '#core/dsp/fades.js'
+import { get_energy, get_peak } from '#core/dsp/levels.js'
+import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
+import { get_median, measure_blocks } from '#core/dsp/statistics.js'
 
 const FRAMES_PER_MS = ROOM_SAMPLE_RATE / 1000
 // A trimmed response starts this long before its direct peak.

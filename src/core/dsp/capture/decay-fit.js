@@ -2,10 +2,11 @@
 // gamma-distributed energies of a diffuse field. Unlike a line through the levels in dB, this is unbiased down into
 // the noise and across the gaps between early reflections. A slope is the fall per segment in dB.
 
-import { db_to_power, power_to_db } from './decibels.js'
-import { get_peak } from './levels.js'
+import { db_to_power, power_to_db } from '#core/dsp/decibels.js'
+import { get_peak } from '#core/dsp/levels.js'
+import { list_block_means } from '#core/dsp/statistics.js'
+
 import { count_segments_above } from './noise-floor.js'
-import { list_block_means } from './statistics.js'
 
 // Of the time to reach the noise floor or to fall 35 dB, the fit covers 8 % to 140 %. What comes before is a few
 // separate reflections, which T20 ignores too.

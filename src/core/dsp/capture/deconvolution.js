@@ -2,7 +2,8 @@
 // the response is final once the recording is n frames longer than the sweep. Two channels share each transform as its
 // real and imaginary parts.
 
-import { create_fft } from './fft.js'
+import { create_fft } from '#core/dsp/fft.js'
+
 import { create_inverse_sweep, PARTITION_FFT_SIZE, PARTITION_HOP } from './inverse-sweep.js'
 
 // sum += spectrum * conjugate(partition), on the partition's bins and on their negative frequencies.

@@ -4,9 +4,9 @@
 // The filter runs backwards in time, so that it rings before each sound and not into the decay. Run forwards, its own
 // RT60 of 0.14 s would lengthen dry rooms and bend the curve after a strong direct sound.
 
-import { CHUNK_FRAME_COUNT } from './chunks.js'
-import { design_high_pass, design_low_pass } from './filter-design.js'
-import { DENORMAL_OFFSET } from './filter.js'
+import { CHUNK_FRAME_COUNT } from '#core/dsp/chunks.js'
+import { design_high_pass, design_low_pass } from '#core/dsp/filter-design.js'
+import { DENORMAL_OFFSET } from '#core/dsp/filter.js'
 
 // The filter's ringing falls by about 30 dB in these 100 ms.
 const RINGING_FRAME_COUNT = 4800

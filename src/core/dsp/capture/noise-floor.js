@@ -1,9 +1,10 @@
 // The background noise of a capture, as the energy that it puts into one segment of each band.
 
+import { db_to_power } from '#core/dsp/decibels.js'
+import { get_median, list_block_means } from '#core/dsp/statistics.js'
+
 import { count_segments } from './bands.js'
-import { db_to_power } from './decibels.js'
 import { create_spectrogram } from './spectrogram.js'
-import { get_median, list_block_means } from './statistics.js'
 
 const BLOCK_SEGMENT_COUNT = count_segments(0.1)
 // A level that falls less than 1 dB in half a second or more belongs to no room: its RT60 would be over 30 s.

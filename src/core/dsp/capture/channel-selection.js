@@ -1,10 +1,11 @@
 // Decides whether two recorded channels come from two microphones. Interfaces also deliver two channels when one
 // input is unconnected, and some copy one microphone to both.
 
-import { db_to_power } from './decibels.js'
+import { db_to_power } from '#core/dsp/decibels.js'
+import { get_energy } from '#core/dsp/levels.js'
+import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
+
 import { measure_background_power, measure_prominence_db } from './direct-sound.js'
-import { get_energy } from './levels.js'
-import { ROOM_SAMPLE_RATE } from './sample-rate.js'
 
 // The channels are compared on their reflections, since the direct sound is alike at any two microphones.
 const REFLECTIONS_DELAY_FRAMES = ROOM_SAMPLE_RATE / 100

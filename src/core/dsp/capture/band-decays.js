@@ -1,11 +1,12 @@
 // Measures how each band of a captured response decays, and how much of it stands clear of the noise.
 
+import { db_to_power, power_to_db } from '#core/dsp/decibels.js'
+import { get_peak } from '#core/dsp/levels.js'
+
 import { count_undisturbed_segments } from './band-disturbances.js'
 import { resolve_slopes } from './band-slopes.js'
 import { BANDS, count_segments } from './bands.js'
 import { fit_decay, match_initial_energy } from './decay-fit.js'
-import { db_to_power, power_to_db } from './decibels.js'
-import { get_peak } from './levels.js'
 import { correct_noise_floor, count_segments_above } from './noise-floor.js'
 
 // The earlier segments overlap the silence that replaces the direct sound.

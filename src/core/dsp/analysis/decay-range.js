@@ -1,9 +1,10 @@
 // Finds the part of an energy envelope that is the room's decay: after the onset and any dominant direct sound, and
 // before the noise floor. Positions are block indexes.
 
-import { db_to_power } from './decibels.js'
+import { db_to_power } from '#core/dsp/decibels.js'
+import { get_peak } from '#core/dsp/levels.js'
+
 import { integrate_backward } from './envelope.js'
-import { get_peak } from './levels.js'
 
 // ISO 3382-1 starts a response where it first comes within 20 dB of its maximum.
 const ONSET_LEVEL_DB = -20

@@ -3,9 +3,10 @@
 // A plan is { gains, matched_start, continuation_energy, slope_db, segment_count }: an amplitude gain for each kept
 // segment, then noise that starts at continuation_energy with the spectrum of the segments from matched_start on.
 
+import { db_to_power, power_to_db } from '#core/dsp/decibels.js'
+
 import { BANDS, count_segments } from './bands.js'
 import { match_initial_energy } from './decay-fit.js'
-import { db_to_power, power_to_db } from './decibels.js'
 import { count_segments_above } from './noise-floor.js'
 
 const MAX_SEGMENT_COUNT = count_segments(8)
