@@ -1,7 +1,7 @@
 // The storage states that `?scenario=` selects, for the preview, screenshots and screen tests. Each one lives in
 // memory, so none of them touches the rooms saved in the ordinary preview.
 
-import { get_json_path, get_wav_path } from '#core/rooms/room-files.js'
+import { get_json_path, get_rooms_directory, get_wav_path } from '#core/rooms/room-files.js'
 
 import { write_sample_library } from './sample-library.js'
 import { create_file_error, get_full_disk_error, inject_faults } from './stand-ins/faults.js'
@@ -40,7 +40,7 @@ const get_no_error = () => null
 export const create_scenario_storage = async ({ name, assets }) => {
   const { room_count = 0, damage_room, get_file_error, get_storage_error } = STORAGE_SCENARIOS[name]
   const files = create_memory_files({ assets })
-  const directory = `${(await files.get_directories()).shared}/rooms`
+  const directory = get_rooms_directory(await files.get_directories())
   const rooms = await write_sample_library({ files, directory, room_count })
   await damage_room?.({ files, directory, id: rooms[0].id })
   return {

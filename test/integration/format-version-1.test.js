@@ -67,10 +67,20 @@ test('the settings open', async () => {
   expect(store.getState()).toMatchObject({ theme: 'dark', accent: 'teal', lastMethod: 'clap' })
 })
 
-test('the capture that waited in Review opens and can be saved', async () => {
+describe('the capture that waited in Review', () => {
   const { id, metadata, warnings } = read_fixture('private/pending/capture.json')
-  const review_store = create_review_store({ ...dependencies, room_store: await open_room_store() })
-  await review_store.open()
-  expect(review_store.store.getState().draft.warnings).toEqual(warnings)
-  expect(await review_store.save()).toMatchObject({ ...metadata, id, name: 'Cellar' })
+  let review_store
+
+  beforeEach(async () => {
+    review_store = create_review_store({ ...dependencies, room_store: await open_room_store() })
+    await review_store.open()
+  })
+
+  test('opens with its warnings', () => {
+    expect(review_store.store.getState().draft.warnings).toEqual(warnings)
+  })
+
+  test('is saved with every field', async () => {
+    expect(await review_store.save()).toMatchObject({ ...metadata, id, name: 'Cellar' })
+  })
 })

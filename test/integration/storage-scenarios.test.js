@@ -3,12 +3,22 @@ import { get_names, launch_library } from '#test/support/memory-room-store.js'
 
 const launch_scenario = async (name) => launch_library({ device: await create_scenario_storage({ name }) })
 
-test('large-library opens 5,000 rooms, newest first, without reading a WAV', async () => {
-  const library = await launch_scenario('large-library')
-  const creation_times = library.get_user_rooms().map((room) => room.createdAt)
-  expect(creation_times).toHaveLength(5000)
-  expect(creation_times).toEqual([...creation_times].sort().reverse())
-  expect(library.calls.filter(({ path }) => /^\/shared\/.*\.wav$/.test(path))).toEqual([])
+describe('large-library', () => {
+  let library
+  beforeAll(async () => { library = await launch_scenario('large-library') })
+
+  test('opens 5,000 rooms', () => {
+    expect(library.get_user_rooms()).toHaveLength(5000)
+  })
+
+  test('lists the newest first', () => {
+    const creation_times = library.get_user_rooms().map((room) => room.createdAt)
+    expect(creation_times).toEqual([...creation_times].sort().reverse())
+  })
+
+  test('opens without reading a WAV', () => {
+    expect(library.calls.filter(({ path }) => /^\/shared\/.*\.wav$/.test(path))).toEqual([])
+  })
 })
 
 test('damaged-json recovers one room beside an intact one', async () => {

@@ -6,7 +6,7 @@ import { commit_temporary_file, get_temporary_path, write_json_atomically } from
 import { read_json_object } from '#core/storage/read-json.js'
 
 import { recover_draft } from './recover-room.js'
-import { get_wav_path, write_draft_wav } from './room-files.js'
+import { get_rooms_directory, get_wav_path, write_draft_wav } from './room-files.js'
 import { FORMAT_VERSION, is_valid_metadata } from './room-format.js'
 
 const is_valid_review = ({ id, name, warnings, metadata }) =>
@@ -51,7 +51,7 @@ export const create_pending_capture = ({ files, directories, run_task }) => {
   // For a WAV that cannot be read. Among the rooms it is never removed, and each launch tries to recover it.
   const move_to_library = ({ id }) => files.replace_file({
     source_path: wav_path,
-    destination_path: get_wav_path({ directory: `${directories.shared}/rooms`, id })
+    destination_path: get_wav_path({ directory: get_rooms_directory(directories), id })
   })
 
   return { wav_path, read_review, write_review, write_json, remove_review, move_to_library }

@@ -6,6 +6,7 @@ import { commit_temporary_file, get_temporary_path } from '#core/storage/atomic-
 
 import { create_room } from './room-format.js'
 
+export const get_rooms_directory = (directories) => `${directories.shared}/rooms`
 export const get_wav_path = ({ directory, id }) => `${directory}/${id}.wav`
 export const get_json_path = ({ directory, id }) => `${directory}/${id}.json`
 

@@ -10,7 +10,7 @@ import { create_storage_error, run_best_effort } from '#core/storage/storage-err
 
 import { recover_room } from './recover-room.js'
 import { ROOM_FAILURES } from './room-failures.js'
-import { get_wav_path } from './room-files.js'
+import { get_rooms_directory, get_wav_path } from './room-files.js'
 import { get_metadata } from './room-format.js'
 import { create_room_index } from './room-index.js'
 import { get_default_name, get_unique_name, normalise_name } from './room-names.js'
@@ -21,7 +21,7 @@ export const create_room_store = ({ files, storage, directories, run_task, creat
   // `rooms` holds the starters, then the user's rooms, newest first.
   const store = createStore(() => ({ rooms: [], missing_audio_ids: [], recovered_count: 0, index_error: null }))
   const starter_directory = `${directories.assets}/rooms`
-  const directory = `${directories.shared}/rooms`
+  const directory = get_rooms_directory(directories)
   const enqueue_change = limit_concurrency(1)
   // Rooms whose JSON on disk is behind the list, by id.
   const unwritten_rooms = new Map()

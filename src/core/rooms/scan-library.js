@@ -8,9 +8,7 @@ import { process_in_batches } from './batches.js'
 import { get_json_path } from './room-files.js'
 import { is_newer_format, is_valid_room } from './room-format.js'
 import { create_index_entry, is_entry_current } from './room-index.js'
-
-// Hermes sorts this many in about 2 ms. Sorting 5,000 in one call takes 20 ms or more.
-const MAX_ROOMS_PER_SORT_STEP = 500
+import { sort_newest_first } from './sort-rooms.js'
 
 // Groups the listing by room: a map from id to { id, wav_info, json_info }, where either file may be absent.
 const group_listing = async ({ listing, run_task }) => {
@@ -32,20 +30,6 @@ const group_listing = async ({ listing, run_task }) => {
 
   await process_in_batches({ items: listing, run_task, process_batch: (batch) => batch.forEach(add_file) })
   return { file_pairs, temporary_names }
-}
-
-// `createdAt` is an ISO 8601 time in UTC, so its text order is its time order.
-const compare_newest_first = (first, second) =>
-  (first.createdAt < second.createdAt) - (first.createdAt > second.createdAt)
-
-// Quicksort, with one step for each partition.
-function * sort_newest_first (rooms) {
-  yield
-  if (rooms.length <= MAX_ROOMS_PER_SORT_STEP) return rooms.sort(compare_newest_first)
-  const pivot = rooms[Math.floor(rooms.length / 2)].createdAt
-  const newer_rooms = yield * sort_newest_first(rooms.filter((room) => room.createdAt > pivot))
-  const older_rooms = yield * sort_newest_first(rooms.filter((room) => room.createdAt < pivot))
-  return newer_rooms.concat(rooms.filter((room) => room.createdAt === pivot), older_rooms)
 }
 
 export const scan_library = async ({ files, directory, index, run_task }) => {

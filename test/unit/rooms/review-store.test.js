@@ -61,9 +61,13 @@ describe('with a draft in Review', () => {
     expect(await review_store.save()).toMatchObject({ name: 'Stairwell', irHash })
   })
 
-  test.each(['save', 'discard'])('%s empties Review and removes the pending files', async (method) => {
+  test.each(['save', 'discard'])('%s empties Review', async (method) => {
     await review_store[method]()
     expect(get_review().draft).toBeNull()
+  })
+
+  test.each(['save', 'discard'])('%s removes the pending files', async (method) => {
+    await review_store[method]()
     await expect(library.list_names('/private/pending')).rejects.toMatchObject({ code: 'ENOENT' })
   })
 

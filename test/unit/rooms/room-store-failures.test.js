@@ -70,9 +70,13 @@ test('a delete that can change no file keeps the room', async () => {
 describe('when the index cannot be written', () => {
   beforeEach(() => library.set_fault(fail_operation('set_many')))
 
-  test('a save succeeds, and the error is reported separately', async () => {
+  test('a save reports the index error', async () => {
     await library.save_room('Cave')
     expect(room_store.store.getState().index_error.message).toBe('The room list couldn’t be updated')
+  })
+
+  test('a saved room survives a restart', async () => {
+    await library.save_room('Cave')
     expect(await get_names_after_restart()).toEqual(['Cave', 'Hall A'])
   })
 

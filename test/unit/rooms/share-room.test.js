@@ -2,7 +2,7 @@ import { WaveFile } from 'wavefile'
 
 import { create_room_sharer } from '#core/rooms/share-room.js'
 import { create_file_error } from '#dev/stand-ins/faults.js'
-import { launch_library } from '#test/support/memory-room-store.js'
+import { fail_operation, launch_library } from '#test/support/memory-room-store.js'
 
 let library
 let share_file
@@ -63,10 +63,16 @@ test('a double tap opens one share sheet', async () => {
   expect(share_file).toHaveBeenCalledTimes(1)
 })
 
-test('a full disk is named, and sharing works once there is space', async () => {
+test('a full disk is named as the cause', async () => {
   const room = await library.save_room('Hall')
   library.set_fault(({ operation }) => operation === 'copy_file' && create_file_error({ code: 'ENOSPC' }))
   await expect(share_room(room)).rejects.toMatchObject({ detail: expect.stringContaining('storage is full') })
+})
+
+test('a failed share can be repeated', async () => {
+  const room = await library.save_room('Hall')
+  library.set_fault(fail_operation('copy_file'))
+  await expect(share_room(room)).rejects.toThrow('The room couldn’t be shared')
   library.set_fault(null)
   await share_room(room)
   expect(share_file).toHaveBeenCalledTimes(1)
