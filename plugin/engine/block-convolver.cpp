@@ -8,7 +8,7 @@ BlockConvolver::BlockConvolver(const LevelLayout& layout, const ImpulseTaps& tap
     : block_size_(layout.block_size),
       fft_(fft),
       scratch_(2 * block_size_),
-      sum_(block_size_),
+      sum_(layout),
       windows_(layout, taps, fft, scratch_),
       input_spectra_(layout.window_count, block_size_) {
   for (std::size_t index = 0; index < layout.window_count; ++index) inputs_.push_back(input_spectra_[index]);

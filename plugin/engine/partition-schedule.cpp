@@ -29,6 +29,9 @@ constexpr std::array TAIL_SCHEDULES{
 // more products to the next smaller level.
 constexpr std::size_t DELAY_DIVISOR = 4;
 
+// Batches of three pay only on the largest tail level: no larger level interrupts them, and its spectra are not cached.
+constexpr std::size_t MIN_LARGE_BATCH_WINDOW_COUNT = 8;
+
 const TailSchedule& find_tail_schedule(std::size_t tap_count) {
   return *std::find_if(TAIL_SCHEDULES.begin(), TAIL_SCHEDULES.end(),
                        [=](const TailSchedule& schedule) { return tap_count <= schedule.max_tap_count; });
@@ -60,6 +63,8 @@ std::vector<LevelLayout> plan_levels(std::size_t tap_count) {
     smaller.window_count = count_windows_before(smaller, delay + block_size - smaller.block_size);
     levels.push_back(create_layout(block_size, delay, tap_count));
   }
+  if (levels.back().delay > 0 && levels.back().window_count >= MIN_LARGE_BATCH_WINDOW_COUNT)
+    levels.back().batch_size = 3;
   return {levels.rbegin(), levels.rend()};
 }
 

@@ -20,6 +20,8 @@ struct LevelLayout {
   // first_tap + w * block_size.
   std::ptrdiff_t first_tap;
   std::size_t window_count;
+  // How many output blocks share one pass over the spectra: 2 or 3.
+  std::size_t batch_size = 2;
 };
 
 // The levels for an impulse of tap_count taps, largest first: any tail levels, then the head levels.

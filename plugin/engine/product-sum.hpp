@@ -1,12 +1,13 @@
 // The sum of the products of input and window spectra, which is an output block's spectrum.
 //
-// Reading the spectra takes longer than multiplying them. So one pass also sums what the same inputs contribute to the
-// following block, which then needs only the product of its one new input.
+// Reading the spectra takes longer than multiplying them. So the first block of each batch also sums what its inputs
+// contribute to the batch's later blocks, which then need only the products of the inputs that have arrived since.
 
 #pragma once
 
 #include <cstddef>
 
+#include "engine/partition-schedule.hpp"
 #include "engine/spectra.hpp"
 #include "engine/step-runner.hpp"
 
@@ -28,11 +29,11 @@ class ProductSum {
     // Newest first. inputs[i] is multiplied by windows[i].
     SpectrumList inputs;
     SpectrumList windows;
-    // Whether the previous job has summed every product but the first.
-    bool is_prepared = false;
+    std::size_t batch_index = 0;
   };
 
-  explicit ProductSum(std::size_t bin_count) : bin_count_(bin_count), sums_(2, bin_count) {}
+  explicit ProductSum(const LevelLayout& layout)
+      : bin_count_(layout.block_size), batch_size_(layout.batch_size), sums_(batch_size_, bin_count_) {}
 
   // kept_count identifies the Length of `windows`. Jobs must run in the order in which they began.
   Job begin_job(const OutputPlan& plan, SpectrumList inputs, SpectrumList windows, std::size_t kept_count);
@@ -42,11 +43,14 @@ class ProductSum {
 
  private:
   std::size_t bin_count_;
-  // The current block's and the following block's.
+  std::size_t batch_size_;
+  // One for each block of a batch.
   SpectrumArray sums_;
-  // What the following block's sum is valid for. No Length keeps 0 taps.
-  OutputPlan prepared_plan_;
-  std::size_t prepared_kept_count_ = 0;
+
+  // The job that would continue the batch. Any other starts a new one.
+  OutputPlan next_plan_;
+  std::size_t next_kept_count_ = 0;
+  std::size_t next_batch_index_ = 0;
 };
 
 }  // namespace afterroom
