@@ -4,7 +4,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import {
-  drag_pointer, get_button, get_room_row, open_room, press_button, wait_for_heading
+  drag_pointer, get_button, get_room_row, open_room, press_button, swipe_row_left, wait_for_heading
 } from '#dev/browser/user-actions.js'
 
 import { set_up_app_pages } from './app-page.js'
@@ -49,6 +49,36 @@ test('the list keeps its scroll position while a room is open', async () => {
   await open_room(page, 'Kitchen')
   await press_button(page, 'Back')
   assert.equal((await get_room_row(page, 'Kitchen').boundingBox()).y, expected_y)
+})
+
+test('a swiped row closes when another room is opened', async () => {
+  const page = await open_app({ query: 'scenario=filled-library' })
+  await swipe_row_left(page, 'Stairwell')
+  await get_button(page, 'Rename').waitFor()
+  await open_room(page, 'Church')
+  await press_button(page, 'Back')
+  await get_settled_box(get_button(page, 'Capture'))
+  assert.equal(await get_button(page, 'Rename').count(), 0)
+})
+
+test('a search typed over a scrolled list shows its first match', async () => {
+  const page = await open_app({ query: 'scenario=filled-library', viewport: SMALL_PHONE })
+  await get_settled_box(get_room_row(page, 'Kitchen'))
+  await press_button(page, 'Search')
+  await page.keyboard.type('r')
+  await get_room_row(page, 'Live Studio').waitFor({ state: 'detached' })
+  await get_settled_box(get_button(page, 'Clear'))
+  const { y } = await get_room_row(page, 'Small Room').boundingBox()
+  assert.ok(y > 0, `the first match starts at ${y}`)
+})
+
+test('a tap on the scrim closes Settings', async () => {
+  const page = await open_app()
+  await press_button(page, 'Settings')
+  await get_settled_box(get_button(page, 'Close settings'))
+  await page.mouse.click(370, 500)
+  await wait_for_heading(page, 'Rooms')
+  assert.equal(await page.getByRole('radio').count(), 0)
 })
 
 test('a new room is in view on return to the list of a small phone', async () => {

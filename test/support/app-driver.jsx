@@ -9,20 +9,20 @@ import { create_simulated_hardware } from '#dev/hardware-scenarios.js'
 import { create_picked_file } from '#dev/stand-ins/picked-file.js'
 import { create_simulated_text_size } from '#dev/stand-ins/simulated-text-size.js'
 import { create_scenario_storage } from '#dev/storage-scenarios.js'
+import { DOUBLE_TAP_MS } from '#views/hooks/use-double-tap-guard.js'
 
 import { create_device, launch_library } from './memory-room-store.js'
 import { create_recording_audio_context } from './recording-audio-context.js'
 import { REPOSITORY_ASSETS } from './repository-assets.js'
 import { SAMPLE_FILES } from './sample-files.js'
 
-// Longer than a page transition.
-const SETTLE_MS = 300
 const POLL_INTERVAL_MS = 250
 const DEFAULT_TIMEOUT_MS = 20_000
 
 export const STARTER_NAMES = ['Small Room', 'Live Studio', 'Stone Chamber', 'Concert Hall', 'Church']
 
-export const advance_time = (duration_ms = SETTLE_MS) => act(() => jest.advanceTimersByTimeAsync(duration_ms))
+// By default, until a page or dialog that has just appeared has stopped moving and accepts touches.
+export const advance_time = (duration_ms = DOUBLE_TAP_MS) => act(() => jest.advanceTimersByTimeAsync(duration_ms))
 
 // `room_names` are saved in order, so the last one is the newest.
 export const create_device_with_rooms = async (room_names) => {
@@ -67,6 +67,7 @@ export const wait_for_text = async (text, { timeout_ms = DEFAULT_TIMEOUT_MS } = 
 }
 
 const press_element = async (element) => {
+  await advance_time()
   fireEvent.press(element)
   await advance_time()
 }

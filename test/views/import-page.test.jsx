@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native'
 
 import {
-  create_picked_files, get_listed_names, import_files, launch_app, press_button, STARTER_NAMES
+  create_picked_files, get_listed_names, import_files, launch_app, press_button, start_capture, STARTER_NAMES,
+  wait_for_text
 } from '#test/support/app-driver.jsx'
 
 const open_with_afterroom = (platform, file_names) =>
@@ -22,6 +23,33 @@ test('a file sent by another app opens Review', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Steel Plate')
 })
 
+test('a file sent while Capture is idle shows its result', async () => {
+  const platform = await launch_app()
+  await press_button('Capture')
+  await open_with_afterroom(platform, ['demo.mp3'])
+  expect(screen.getByText('Unsupported file')).toBeOnTheScreen()
+})
+
+describe('a file sent during a capture', () => {
+  beforeEach(async () => {
+    const platform = await launch_app()
+    await start_capture('Clap')
+    await open_with_afterroom(platform, ['Steel Plate.wav'])
+  })
+
+  test('is kept as well as the capture', async () => {
+    await wait_for_text('Review')
+    await press_button('Save')
+    await press_button('Back')
+    expect(get_listed_names()).toEqual([...STARTER_NAMES, 'Room 1', 'Steel Plate'])
+  })
+
+  test('opens Review if the capture is cancelled', async () => {
+    await press_button('Cancel')
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Steel Plate')
+  })
+})
+
 describe('a file sent while Review is open', () => {
   beforeEach(async () => {
     const platform = await launch_app()
@@ -37,6 +65,17 @@ describe('a file sent while Review is open', () => {
     await press_button('Save')
     expect(screen.getByText('1 saved')).toBeOnTheScreen()
   })
+})
+
+test('Stop leaves the remaining files unread', async () => {
+  const platform = await launch_app()
+  const [first_file, second_file] = create_picked_files(platform, ['Steel Plate.wav', 'Old Chapel.wav'])
+  const open_slowly = () => new Promise((resolve) => setTimeout(resolve, 2000)).then(second_file.open)
+  platform.picker.pick_audio_files.mockResolvedValueOnce([first_file, { ...second_file, open: open_slowly }])
+  await press_button('Import')
+  await press_button('Stop')
+  await wait_for_text('STOPPED')
+  expect(screen.getByText('1 saved')).toBeOnTheScreen()
 })
 
 describe('several files', () => {

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import {
-  capture_room, create_scenario_device, get_button, get_listed_names, import_files, launch_app, press_button,
-  restart_app, STARTER_NAMES, type_name
+  advance_time, capture_room, create_scenario_device, get_button, get_listed_names, import_files, launch_app,
+  press_button, restart_app, STARTER_NAMES, type_name
 } from '#test/support/app-driver.jsx'
 
 const open_review = async (options) => {
@@ -43,8 +43,10 @@ test('a pasted name is cut to 40 characters', async () => {
 
 test('a double tap on Save saves one room', async () => {
   await open_review()
+  await advance_time()
   fireEvent.press(get_button('Save'))
-  await press_button('Save')
+  fireEvent.press(get_button('Save'))
+  await advance_time()
   await press_button('Back')
   expect(get_listed_names()).toEqual([...STARTER_NAMES, 'Steel Plate'])
 })

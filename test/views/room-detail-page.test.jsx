@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import {
   advance_time, create_device_with_rooms, create_scenario_device, get_button, get_listed_names, launch_app, open_room,
@@ -13,12 +13,12 @@ const open_starter = async () => {
 
 const get_slider = (name) => screen.getByRole('adjustable', { name })
 
-test.each([
-  'Sample rate: 48 kHz', 'Channels: Stereo', 'Source: Tone', 'Speaker/mic corrected: No', 'Length: 0.10 s'
-])('shows the fact "%s"', async (fact) => {
+test('shows the stored facts of a room', async () => {
+  const expected_facts =
+    ['Sample rate: 48 kHz', 'Channels: Stereo', 'Source: Tone', 'Speaker/mic corrected: No', 'Length: 0.10 s']
   await launch_app({ device: await create_device_with_rooms(['Attic']) })
   await open_room('Attic')
-  expect(screen.getByLabelText(fact)).toBeOnTheScreen()
+  expect(expected_facts.filter((fact) => screen.queryByLabelText(fact))).toEqual(expected_facts)
 })
 
 test('summarises the decay by frequency for a screen reader', async () => {
@@ -36,6 +36,15 @@ describe('actions', () => {
     await open_starter()
     await press_button('Duplicate')
     expect(screen.getByRole('heading', { name: 'Small Room 2' })).toBeOnTheScreen()
+  })
+
+  test('Back during Duplicate stays on Rooms, which lists the copy', async () => {
+    await open_starter()
+    await advance_time()
+    fireEvent.press(get_button('Duplicate'))
+    fireEvent.press(get_button('Back'))
+    await advance_time()
+    expect(get_listed_names()).toEqual([...STARTER_NAMES, 'Small Room 2'])
   })
 
   test('a confirmed Delete returns to Rooms without the room', async () => {

@@ -1,10 +1,11 @@
-// Slides `page` in and out above `base`. The base stays mounted underneath, so its scroll position is kept.
+// Slides `page` (a keyed element, or null) in and out above `base`, which stays mounted and keeps its scroll position.
 
 import { createContext, useContext } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import { useSafeAreaFrame } from 'react-native-safe-area-context'
 
+import { DoubleTapGuard } from '#views/components/common/double-tap-guard.jsx'
 import { usePresence } from '#views/hooks/use-presence.js'
 import { useTheme } from '#views/hooks/use-theme.js'
 
@@ -26,7 +27,7 @@ export const PageStack = ({ base, page }) => {
   const page_style = useAnimatedStyle(() => ({ transform: [{ translateX: (1 - progress.get()) * width }] }))
 
   return (
-    <View style={styles.fill}>
+    <DoubleTapGuard content_key={page?.key}>
       <Animated.View aria-hidden={is_present} style={[styles.fill, is_present && styles.inert, base_style]}>
         {base}
       </Animated.View>
@@ -38,7 +39,7 @@ export const PageStack = ({ base, page }) => {
           </Animated.View>
         </View>
       )}
-    </View>
+    </DoubleTapGuard>
   )
 }
 

@@ -28,16 +28,16 @@ const useEntryStyle = () => {
 
 export const Page = ({ title, heading, parent_path = PATHS.rooms, on_close, footer, overlay, children }) => {
   const open_page = useOpenPage()
-  const is_guarded = Boolean(on_close)
-  const go_back = () => is_guarded ? on_close() : open_page(parent_path)
-  const back_swipe = useBackSwipe({ is_guarded, on_back: go_back })
+  const is_modal = Boolean(on_close)
+  const go_back = () => is_modal ? on_close() : open_page(parent_path)
+  const back_swipe = useBackSwipe({ is_modal, on_back: go_back })
   const entry_style = useEntryStyle()
   useBackButton(go_back)
   useEffect(() => Keyboard.dismiss(), [])
 
   const header = (
     <>
-      <IconButton label={is_guarded ? 'Close' : 'Back'} icon={is_guarded ? X : ChevronLeft} on_press={go_back} />
+      <IconButton label={is_modal ? 'Close' : 'Back'} icon={is_modal ? X : ChevronLeft} on_press={go_back} />
       {heading ?? <ScreenTitle>{title}</ScreenTitle>}
     </>
   )

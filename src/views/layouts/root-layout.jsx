@@ -13,19 +13,21 @@ import { PATHS } from '#views/paths.js'
 import { PageStack } from './page-stack.jsx'
 
 // A draft opens Review whether it was captured, imported or restored at launch. An import opens its page whether the
-// files were picked or sent by another app, but never above a draft or a capture.
-const useRequiredPath = (pathname) => {
-  const { review_store, importer } = useServices()
+// files were picked or sent by another app, but never above a draft. Both wait for a running capture to end.
+const useRequiredPath = () => {
+  const { capture_session, review_store, importer } = useServices()
+  const is_capturing = useStore(capture_session.store, ({ capture_phase }) => capture_phase !== null)
   const has_draft = useStore(review_store.store, ({ draft }) => draft !== null)
   const has_import = useStore(importer.store, ({ status }) => status !== 'idle' && status !== 'review')
+  if (is_capturing) return null
   if (has_draft) return PATHS.review
-  return has_import && pathname !== PATHS.capture ? PATHS.import : null
+  return has_import ? PATHS.import : null
 }
 
 export const RootLayout = () => {
   const { pathname } = useLocation()
   const outlet = useOutlet()
-  const required_path = useRequiredPath(pathname)
+  const required_path = useRequiredPath()
   const open_page = useOpenPage()
 
   useEffect(() => {
@@ -36,7 +38,7 @@ export const RootLayout = () => {
   return (
     <PageStack
       base={<SettingsDrawer><RoomsPage /></SettingsDrawer>}
-      page={has_page && <Fragment key={pathname}>{outlet}</Fragment>}
+      page={has_page ? <Fragment key={pathname}>{outlet}</Fragment> : null}
     />
   )
 }

@@ -2,6 +2,7 @@
 
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
+import { useDoubleTapGuard } from '#views/hooks/use-double-tap-guard.js'
 import { useIsLargeText, useTheme } from '#views/hooks/use-theme.js'
 
 import { Icon } from './icon.jsx'
@@ -25,6 +26,7 @@ export const Button = ({
   label, icon, kind = 'secondary', size = 'medium', weight = 1, is_disabled = false, is_busy = false, hint, on_press
 }) => {
   const theme = useTheme()
+  const is_guarded = useDoubleTapGuard(label)
   const { fill, color } = KINDS[kind]
   const { height, variant, icon_size } = SIZES[size]
   const surface = fill ? { backgroundColor: theme[fill] } : { borderWidth: 1, borderColor: theme.border }
@@ -38,7 +40,7 @@ export const Button = ({
       accessibilityHint={hint}
       disabled={is_disabled}
       on_press={on_press}
-      style={[styles.button, surface, layout, is_disabled && styles.disabled]}
+      style={[styles.button, surface, layout, is_disabled && styles.disabled, is_guarded && styles.guarded]}
     >
       <View style={[styles.content, is_busy && styles.invisible]}>
         {icon && <Icon icon={icon} size={icon_size} color={color} />}
@@ -56,5 +58,6 @@ const styles = StyleSheet.create({
   button: { justifyContent: 'center', paddingHorizontal: 6 },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 },
   disabled: { opacity: 0.4 },
+  guarded: { pointerEvents: 'none' },
   invisible: { opacity: 0 }
 })

@@ -4,6 +4,7 @@ import { createContext, useContext } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 
+import { DoubleTapGuard } from '#views/components/common/double-tap-guard.jsx'
 import { useBackButton } from '#views/hooks/use-back-button.js'
 import { usePresence } from '#views/hooks/use-presence.js'
 import { useTheme } from '#views/hooks/use-theme.js'
@@ -15,14 +16,14 @@ export const useOverlayProgress = () => useContext(OverlayProgressContext)
 export const OverlayHost = ({ overlay, children }) => {
   const { element, is_present, progress } = usePresence(overlay)
   return (
-    <View style={styles.fill}>
+    <DoubleTapGuard content_key={is_present}>
       <View aria-hidden={is_present} collapsable={false} style={styles.fill}>{children}</View>
       {element && (
         <View aria-hidden={!is_present} style={[StyleSheet.absoluteFill, !is_present && styles.exiting]}>
           <OverlayProgressContext value={progress}>{element}</OverlayProgressContext>
         </View>
       )}
-    </View>
+    </DoubleTapGuard>
   )
 }
 

@@ -4,6 +4,7 @@ import { useLayoutEffect, useState } from 'react'
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/shallow'
 
+import { CLAP_THRESHOLD_DBFS } from '#core/capture/timings.js'
 import { Button } from '#views/components/common/button.jsx'
 import { FailurePanel } from '#views/components/display/failure-panel.jsx'
 import { useServices } from '#views/hooks/use-services.js'
@@ -21,18 +22,15 @@ const START_HINTS = {
   clap: 'Clap once within ten seconds, then keep quiet until you hear Processing.'
 }
 
-// Cancel takes Start's position, so the second tap of a double tap would land on it.
-const DOUBLE_TAP_MS = 400
-
 // Leaves out the peak and the progress, which change many times a second.
 const select_page_state = ({ state, method, capture_phase, phase_started_ms, is_starting, permission }) =>
   ({ state, method, capture_phase, phase_started_ms, is_starting, permission })
 
 const FailedCapture = () => {
-  const { error, error_detail, peakDbfs } = useStore(useServices().capture_session.store)
+  const { method, error, error_detail, peakDbfs } = useStore(useServices().capture_session.store)
   return (
     <FailurePanel caption='Nothing saved' message={error} detail={error_detail}>
-      <PeakMeter peak_dbfs={peakDbfs} />
+      <PeakMeter peak_dbfs={peakDbfs} threshold_dbfs={method === 'clap' ? CLAP_THRESHOLD_DBFS : null} />
     </FailurePanel>
   )
 }
@@ -56,13 +54,10 @@ export const CapturePage = () => {
   }
   // Opening again cancels a running capture, clears a failure and restarts the meter.
   const return_to_idle = () => capture_session.open()
-  const cancel_capture = () => {
-    if (Date.now() - capture_session.store.getState().startedAt >= DOUBLE_TAP_MS) return_to_idle()
-  }
 
   const start_props = { kind: 'primary', is_busy: is_starting, hint: START_HINTS[phase.method] }
   const main_button_props = is_running
-    ? { label: 'Cancel', on_press: cancel_capture }
+    ? { label: 'Cancel', on_press: return_to_idle }
     : { label: has_failed ? 'Try again' : 'Start', on_press: start_capture, ...start_props }
   // One element for Start and Cancel keeps the screen reader's focus, which would otherwise move and speak.
   const footer = (

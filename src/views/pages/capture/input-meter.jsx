@@ -79,10 +79,12 @@ export const InputMeter = ({ threshold_dbfs }) => {
   )
 }
 
-export const PeakMeter = ({ peak_dbfs }) => {
+// Renders nothing for a capture that ended before any signal was recorded.
+export const PeakMeter = ({ peak_dbfs, threshold_dbfs }) => {
   const peak_fraction = get_fraction(peak_dbfs)
   const fraction = useDerivedValue(() => peak_fraction)
-  return <Meter readout={peak_fraction > 0 ? `Peak ${Math.round(peak_dbfs)} dB` : 'No signal'} fraction={fraction} />
+  if (peak_fraction === 0) return null
+  return <Meter readout={`Peak ${Math.round(peak_dbfs)} dB`} threshold_dbfs={threshold_dbfs} fraction={fraction} />
 }
 
 const styles = StyleSheet.create({

@@ -6,7 +6,7 @@ import Share from 'lucide-react-native/icons/share'
 import Trash2 from 'lucide-react-native/icons/trash-2'
 import { useEffect, useState } from 'react'
 import { StyleSheet } from 'react-native'
-import { useParams } from 'react-router-native'
+import { Navigate, useMatch, useParams } from 'react-router-native'
 import { useStore } from 'zustand'
 
 import { is_starter } from '#core/rooms/starter-rooms.js'
@@ -18,10 +18,10 @@ import { Touchable } from '#views/components/common/touchable.jsx'
 import { DeleteDialog } from '#views/components/room/delete-dialog.jsx'
 import { RenameDialog } from '#views/components/room/rename-dialog.jsx'
 import { useAction } from '#views/hooks/use-action.js'
-import { useIsNarrow } from '#views/hooks/use-size-class.js'
 import { useLastPresent } from '#views/hooks/use-last-present.js'
 import { useOpenPage } from '#views/hooks/use-open-page.js'
 import { useServices } from '#views/hooks/use-services.js'
+import { useIsNarrow } from '#views/hooks/use-size-class.js'
 import { useIsLargeText } from '#views/hooks/use-theme.js'
 import { Page } from '#views/layouts/page.jsx'
 import { ScreenContent } from '#views/layouts/screen.jsx'
@@ -47,14 +47,17 @@ const RoomHeading = ({ room, on_rename }) => {
 
 const RoomActions = ({ room, is_audio_missing, on_delete }) => {
   const { room_store, share_room } = useServices()
-  const open_page = useOpenPage()
+  // False while the page slides out, so that a copy that is finished after Back does not open.
+  const is_current_page = useMatch(PATHS.room) !== null
+  const [copy, set_copy] = useState(null)
   const is_narrow = useIsNarrow()
   const has_icons = !useIsLargeText() && !is_narrow
   const share = useAction(() => share_room({ id: room.id }))
-  const duplicate = useAction(async () => open_page(get_room_path(await room_store.duplicate_room({ id: room.id }))))
+  const duplicate = useAction(async () => set_copy(await room_store.duplicate_room({ id: room.id })))
 
   return (
     <>
+      {copy && is_current_page && <Navigate replace to={get_room_path(copy)} />}
       <Button
         label='Share' icon={has_icons && Share} kind='primary' size='small'
         is_disabled={is_audio_missing} is_busy={share.is_running} on_press={share.run}

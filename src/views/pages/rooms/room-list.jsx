@@ -2,7 +2,7 @@
 
 import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from 'react'
-import { FlatList, StyleSheet } from 'react-native'
+import { FlatList, Keyboard, StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { search_rooms } from '#core/rooms/room-names.js'
@@ -37,8 +37,8 @@ const get_empty_message = ({ rooms, items, query }) => {
 
 const get_item_layout = (items, index) => ({ length: items[index].length, offset: items[index].offset, index })
 
-// Brings the newest room into view whenever the library grows.
-const useScrollToNewRoom = ({ list, items, room_count }) => {
+// Brings the newest room into view whenever the library has grown, as soon as no search filters the list.
+const useScrollToNewRoom = ({ list, items, room_count, is_filtered }) => {
   const previous_room_count = useRef(room_count)
   const scroll_to_newest = useEffectEvent(() => {
     const index = items.findIndex(({ room }) => room && !is_starter(room))
@@ -46,18 +46,21 @@ const useScrollToNewRoom = ({ list, items, room_count }) => {
   })
 
   useEffect(() => {
+    if (is_filtered) return
     if (room_count > previous_room_count.current) scroll_to_newest()
     previous_room_count.current = room_count
-  }, [room_count])
+  }, [room_count, is_filtered])
 }
 
-// Returns the callback that closes the open row when another one is swiped.
+// Tracks the row that is swiped open, and closes it when another one is swiped.
 const useSingleOpenRow = () => {
   const open_swipeable = useRef(null)
-  return useCallback((swipeable) => {
-    if (open_swipeable.current !== swipeable) open_swipeable.current?.current?.close()
+  const close_open_row = useCallback(() => open_swipeable.current?.current?.close(), [])
+  const on_swipe_open = useCallback((swipeable) => {
+    if (open_swipeable.current !== swipeable) close_open_row()
     open_swipeable.current = swipeable
-  }, [])
+  }, [close_open_row])
+  return { close_open_row, on_swipe_open }
 }
 
 export const RoomList = ({ rooms, missing_audio_ids, query, has_footer, on_action }) => {
@@ -65,12 +68,27 @@ export const RoomList = ({ rooms, missing_audio_ids, query, has_footer, on_actio
   const list = useRef(null)
   const text_scale = useTextScale()
   const is_large_text = useIsLargeText()
-  const on_swipe_open = useSingleOpenRow()
+  const { close_open_row, on_swipe_open } = useSingleOpenRow()
+  const is_filtered = query !== ''
   const items = useMemo(() => {
     const matching_rooms = search_rooms({ rooms, query })
-    return create_list_items({ rooms: matching_rooms, is_filtered: query !== '', text_scale, is_large_text })
-  }, [rooms, query, text_scale, is_large_text])
-  useScrollToNewRoom({ list, items, room_count: rooms.length })
+    return create_list_items({ rooms: matching_rooms, is_filtered, text_scale, is_large_text })
+  }, [rooms, query, is_filtered, text_scale, is_large_text])
+  useScrollToNewRoom({ list, items, room_count: rooms.length, is_filtered })
+
+  useEffect(() => {
+    if (query !== '') list.current.scrollToOffset({ offset: 0, animated: false })
+  }, [query])
+
+  const run_row_action = useCallback((row_action) => {
+    close_open_row()
+    on_action(row_action)
+  }, [close_open_row, on_action])
+
+  const begin_scroll = () => {
+    close_open_row()
+    Keyboard.dismiss()
+  }
 
   const render_item = ({ item: { room, title, count, length } }) => {
     if (!room) return <SectionHeader title={title} count={count} style={[styles.header, { height: length }]} />
@@ -79,7 +97,7 @@ export const RoomList = ({ rooms, missing_audio_ids, query, has_footer, on_actio
         room={room}
         height={length}
         is_audio_missing={missing_audio_ids.includes(room.id)}
-        on_action={on_action}
+        on_action={run_row_action}
         on_swipe_open={on_swipe_open}
       />
     )
@@ -93,7 +111,7 @@ export const RoomList = ({ rooms, missing_audio_ids, query, has_footer, on_actio
       getItemLayout={get_item_layout}
       initialNumToRender={INITIAL_ITEM_COUNT}
       windowSize={WINDOW_SIZE}
-      keyboardDismissMode='on-drag'
+      onScrollBeginDrag={begin_scroll}
       keyboardShouldPersistTaps='handled'
       ListFooterComponent={get_empty_message({ rooms, items, query })}
       ListFooterComponentStyle={styles.empty_message}

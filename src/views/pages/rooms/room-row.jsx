@@ -41,17 +41,12 @@ const SwipeableRow = ({ on_action, on_swipe_open, children }) => {
   const swipeable = useRef(null)
   const [is_open, set_is_open] = useState(false)
 
-  const run_action = (name) => {
-    swipeable.current.close()
-    on_action(name)
-  }
-
   const render_actions = () => (
     <View aria-hidden={!is_open} style={styles.actions}>
       {SWIPE_ACTIONS.map(({ name, label, icon, fill, color }) => (
         <RowButton
           key={name} accessible accessibilityRole='button' accessibilityLabel={label}
-          fill={fill} on_press={() => run_action(name)} style={styles.action}
+          fill={fill} on_press={() => on_action(name)} style={styles.action}
         >
           <View style={styles.action_content}>
             <Icon icon={icon} size={20} color={color} />
