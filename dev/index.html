@@ -9,7 +9,9 @@
   </head>
   <body>
     <main id="phone"></main>
-    <form id="simulator" aria-label="Simulator"></form>
+    <form id="simulator" aria-label="Simulator">
+      <p>The microphone hears a simulated room. Drop a WAV or AIFF file on the window to open it with Afterroom.</p>
+    </form>
     <script type="module" src="./main.jsx"></script>
   </body>
 </html>

@@ -17,7 +17,8 @@ html, body { height: 100%; margin: 0; overflow: hidden; }
 @media (min-width: 900px) {
   body { display: flex; align-items: center; justify-content: center; gap: 40px; background: #3a3733; }
   #phone { width: 393px; height: min(852px, 100% - 32px); box-shadow: 0 20px 60px #0006; }
-  #simulator { display: grid; gap: 16px; width: 300px; color: #eee9df; font: 12px CommitMono-400Regular; }
+  #simulator { display: grid; gap: 16px; width: 300px; color: #eee9df; font: 12px/18px CommitMono-400Regular; }
+  #simulator p { margin: 0; color: #c4bcb0; }
   #simulator label { display: grid; gap: 6px; text-transform: uppercase; }
   #simulator select { width: 100%; padding: 8px; border: 1px solid #6a645c; background: #24211c; color: inherit; font: inherit; }
 }

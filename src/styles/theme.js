@@ -18,6 +18,7 @@ const create_display_theme = (accent) => {
     text_secondary: apply_opacity(signal_color, 0.8),
     border: apply_opacity(signal_color, 0.25),
     grid: apply_opacity(signal_color, 0.2),
+    highlight: apply_opacity(PAGE_COLORS.dark.text, 0.85),
     text_glow: apply_opacity(signal_color, 0.55),
     scan_line: apply_opacity(SHADE, 0.22)
   }

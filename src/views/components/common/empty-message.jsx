@@ -8,7 +8,7 @@ import { Text } from './text.jsx'
 
 export const EmptyMessage = ({ title, message, children }) => (
   <View style={styles.container}>
-    <Text role='heading' variant='title' align='center'>{title}</Text>
+    <Text role='heading' variant='headline' align='center'>{title}</Text>
     <Text variant='secondary' color='text_secondary' align='center'>{message}</Text>
     {children && <View style={styles.accessory}>{children}</View>}
   </View>

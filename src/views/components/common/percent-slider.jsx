@@ -14,6 +14,9 @@ import { Text } from './text.jsx'
 
 const MAX_PERCENT = 100
 const THUMB_WIDTH = 14
+// Fit "Length" and "100%", so that the tracks of adjacent sliders line up.
+const LABEL_WIDTH = 54
+const VALUE_WIDTH = 40
 // A touch that moves this far sideways drags the thumb; one that moves this far vertically scrolls the page.
 const DRAG_THRESHOLD = 4
 const SCROLL_THRESHOLD = 12
@@ -82,9 +85,9 @@ export const PercentSlider = ({ label, value, min = 0, on_change }) => {
       onAccessibilityAction={step_value}
     >
       <View style={styles.row}>
-        <Text variant='control' color='text_secondary' style={{ minWidth: 54 * text_scale }}>{label}</Text>
+        <Text variant='control' color='text_secondary' style={{ minWidth: LABEL_WIDTH * text_scale }}>{label}</Text>
         {!is_stacked && <Track value={value} min={min} on_change={on_change} style={styles.inline_track} />}
-        <Text variant='control_strong' align='right' style={{ minWidth: 40 * text_scale }}>{value}%</Text>
+        <Text variant='control_strong' align='right' style={{ minWidth: VALUE_WIDTH * text_scale }}>{value}%</Text>
       </View>
       {is_stacked && <Track value={value} min={min} on_change={on_change} />}
     </View>

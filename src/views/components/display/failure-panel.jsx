@@ -10,12 +10,12 @@ import { Display } from './display.jsx'
 import { RingReadout } from './ring-readout.jsx'
 import { TickRing } from './tick-ring.jsx'
 
-export const FailurePanel = ({ icon = TriangleAlert, caption, message, detail, children }) => {
+export const FailurePanel = ({ caption, message, detail, children }) => {
   useAnnouncement(detail ? `${message}. ${detail}` : message)
   return (
     <>
       <Display style={styles.display}>
-        <TickRing><RingReadout icon={icon} caption={caption} /></TickRing>
+        <TickRing><RingReadout icon={TriangleAlert} caption={caption} /></TickRing>
         {children}
       </Display>
       <View style={styles.explanation}>

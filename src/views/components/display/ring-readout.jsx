@@ -3,15 +3,17 @@
 import { StyleSheet, View } from 'react-native'
 
 import { Text } from '#views/components/common/text.jsx'
-import { useIsCompact } from '#views/hooks/use-size-class.js'
 
 import { IconReadout, Readout } from './readout.jsx'
+import { useRingSize } from './tick-ring.jsx'
 
+// The smallest ring that has space for seven characters of the regular size.
+const MIN_REGULAR_RING_SIZE = 245
 const REGULAR = { icon_size: 72, word: 'readout_large', number: 'readout_largest', caption: 'display_label' }
-const COMPACT = { icon_size: 52, word: 'readout_medium', number: 'readout_large', caption: 'display_caption' }
+const COMPACT = { icon_size: 52, word: 'readout_word', number: 'readout_large', caption: 'display_caption' }
 
 export const RingReadout = ({ icon, word, number, unit, caption }) => {
-  const sizes = useIsCompact() ? COMPACT : REGULAR
+  const sizes = useRingSize() < MIN_REGULAR_RING_SIZE ? COMPACT : REGULAR
   return (
     <View style={[styles.readout, icon && styles.icon_readout]}>
       {icon && <IconReadout icon={icon} size={sizes.icon_size} />}

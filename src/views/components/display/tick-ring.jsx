@@ -1,7 +1,7 @@
 // A dial of sixty ticks around a readout. It fills the free space of a display, and lights up clockwise with the
 // optional shared value `fraction`.
 
-import { useMemo } from 'react'
+import { createContext, useContext, useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useDerivedValue } from 'react-native-reanimated'
 import { Path } from 'react-native-svg'
@@ -17,7 +17,12 @@ const TICK_COUNT = 60
 const MAJOR_TICK_INTERVAL = 5
 const TICK_WIDTH = 2.4
 const MIN_SIZE = 180
+const MAX_SIZE = 360
 const MAX_WIDTH_RATIO = 0.8
+
+const RingSizeContext = createContext(null)
+
+export const useRingSize = () => useContext(RingSizeContext)
 
 const get_ticks = (size) => {
   const outer_radius = size / 2 - GLOW_MARGIN
@@ -30,13 +35,13 @@ const get_ticks = (size) => {
 export const TickRing = ({ fraction, children }) => {
   const theme = useTheme()
   const { width, height, on_layout } = useLayoutSize()
-  const size = Math.max(MIN_SIZE, Math.min(width * MAX_WIDTH_RATIO, height))
+  const size = Math.max(MIN_SIZE, Math.min(MAX_SIZE, width * MAX_WIDTH_RATIO, height))
   const ticks = useMemo(() => get_ticks(size), [size])
   const lit_count = useDerivedValue(() => fraction ? Math.ceil(fraction.get() * TICK_COUNT) : 0)
   const lit_path = useDerivedValue(() => EMPTY_PATH + ticks.slice(0, lit_count.get()).join(''))
 
   return (
-    <View onLayout={on_layout} style={styles.area}>
+    <View onLayout={on_layout} style={[styles.area, width === 0 && styles.unmeasured]}>
       {width > 0 && (
         <View style={[styles.ring, { width: size, height: size }]}>
           <Canvas>
@@ -45,12 +50,13 @@ export const TickRing = ({ fraction, children }) => {
           </Canvas>
         </View>
       )}
-      {children}
+      <RingSizeContext value={size}>{children}</RingSizeContext>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 1, minHeight: MIN_SIZE, alignItems: 'center', justifyContent: 'center' },
+  area: { flexGrow: 1, height: MIN_SIZE, alignItems: 'center', justifyContent: 'center' },
+  unmeasured: { opacity: 0 },
   ring: { position: 'absolute' }
 })

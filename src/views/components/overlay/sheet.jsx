@@ -37,7 +37,7 @@ export const Sheet = ({ icon, title, message, actions, on_dismiss }) => {
       >
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.body}>
           <Icon icon={icon} size={32} color='accent' />
-          <Text role='heading' variant='title'>{title}</Text>
+          <Text role='heading' variant='headline'>{title}</Text>
           <Text variant='paragraph' color='text_secondary'>{message}</Text>
         </ScrollView>
         <ButtonRow>{actions}</ButtonRow>

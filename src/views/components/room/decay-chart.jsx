@@ -14,15 +14,15 @@ import { describe_rt60, format_channels, format_rt60 } from '#views/room-labels.
 import { DecayPlot, RIGHT_CHANNEL_DASHES } from './decay-plot.jsx'
 
 const MIN_HEIGHT = 200
-const MAX_HEIGHT = 440
+const MAX_HEIGHT = 640
 
-const LegendEntry = ({ label, dashes }) => {
+const LegendEntry = ({ label, color = 'text', dashes }) => {
   const theme = useTheme()
   return (
     <>
       <Text variant='display_label' color='text_secondary'>{label}</Text>
       <Svg width={16} height={2}>
-        <Line x1={0} y1={1} x2={16} y2={1} stroke={theme.text} strokeWidth={1.5} strokeDasharray={dashes} />
+        <Line x1={0} y1={1} x2={16} y2={1} stroke={theme[color]} strokeWidth={1.5} strokeDasharray={dashes} />
       </Svg>
     </>
   )
@@ -31,11 +31,11 @@ const LegendEntry = ({ label, dashes }) => {
 const describe_decay = ({ channels, lengthSec, rt60Sec }) =>
   `${format_channels(channels)} decay curve over ${lengthSec.toFixed(1)} seconds, ${describe_rt60(rt60Sec)}`
 
-// `height_ratio` is the chart's share of the window's height.
-export const DecayChart = ({ metadata, length_percent = 100, height_ratio }) => {
+// `height_ratio` is the chart's minimum share of the window's height. It grows into any space that its page leaves.
+export const DecayChart = ({ metadata, length_percent = 100, height_ratio = 0 }) => {
   const window_height = useSafeAreaFrame().height
   const { on_layout, ...plot_size } = useLayoutSize()
-  const height = Math.round(Math.min(MAX_HEIGHT, Math.max(MIN_HEIGHT, window_height * height_ratio)))
+  const height = Math.max(MIN_HEIGHT, Math.round(window_height * height_ratio))
   const is_stereo = metadata.channels === 2
 
   return (
@@ -51,7 +51,7 @@ export const DecayChart = ({ metadata, length_percent = 100, height_ratio }) => 
         </View>
         <View style={styles.legend}>
           <LegendEntry label={is_stereo ? 'L' : 'MONO'} />
-          {is_stereo && <LegendEntry label='R' dashes={RIGHT_CHANNEL_DASHES} />}
+          {is_stereo && <LegendEntry label='R' color='highlight' dashes={RIGHT_CHANNEL_DASHES} />}
         </View>
       </View>
       <View onLayout={on_layout} style={styles.plot}>
@@ -62,7 +62,7 @@ export const DecayChart = ({ metadata, length_percent = 100, height_ratio }) => 
 }
 
 const styles = StyleSheet.create({
-  display: { paddingVertical: 12 },
+  display: { flexGrow: 1, maxHeight: MAX_HEIGHT, paddingVertical: 12 },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   value: { flexDirection: 'row', alignItems: 'flex-end', gap: 12 },
   unit: { marginBottom: 4 },

@@ -2,7 +2,7 @@
 
 export const CHART_FLOOR_DB = -60
 
-const MAX_INTERVAL_COUNT = 6
+const MAX_INTERVAL_COUNT = 5
 // A room that runs this far past a tick ends the axis there instead of adding an almost empty interval.
 const AXIS_OVERRUN_RATIO = 0.02
 

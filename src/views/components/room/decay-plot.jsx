@@ -18,6 +18,8 @@ export const RIGHT_CHANNEL_DASHES = '3 3'
 const LEVEL_TICKS_DB = [0, -20, -40, CHART_FLOOR_DB]
 const INSETS = { left: 30, top: GLOW_MARGIN, right: 1, bottom: 19 }
 const DRAW_IN_MS = 700
+// The advance of a Departure Mono character.
+const CHARACTER_WIDTH_EM = 0.64
 
 const get_layout = ({ metadata: { decayCurveL, decayCurveR, lengthSec }, width, height }) => {
   const curves = [decayCurveL, decayCurveR].filter(Boolean)
@@ -43,7 +45,7 @@ const Axes = ({ layout: { width, height, time_ticks, get_x, get_y } }) => {
   const end_label = `${time_ticks.at(-1).label} s`
   // A label that would touch the right-aligned last one is left out.
   const inner_ticks = time_ticks.filter(({ time_sec, label }) =>
-    get_x(time_sec) + (label.length / 2 + 1 + end_label.length) * fontSize * 0.64 < width)
+    get_x(time_sec) + (label.length / 2 + 1 + end_label.length) * fontSize * CHARACTER_WIDTH_EM < width)
 
   return (
     <>
@@ -61,18 +63,18 @@ const Axes = ({ layout: { width, height, time_ticks, get_x, get_y } }) => {
   )
 }
 
+// The two channels of most rooms coincide, so the right one is drawn on top, in a lighter colour.
 const Curves = ({ layout: { left, right } }) => {
   const theme = useTheme()
   return (
     <>
       <Path d={left.area} fill={theme.text} fillOpacity={0.1} />
+      <GlowPath path={left.line} stroke_width={2} />
       {right && (
         <Path
-          d={right.line} fill='none'
-          stroke={theme.text_secondary} strokeWidth={1.4} strokeDasharray={RIGHT_CHANNEL_DASHES}
+          d={right.line} fill='none' stroke={theme.highlight} strokeWidth={1.2} strokeDasharray={RIGHT_CHANNEL_DASHES}
         />
       )}
-      <GlowPath path={left.line} stroke_width={2} />
     </>
   )
 }

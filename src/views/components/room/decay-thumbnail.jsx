@@ -1,5 +1,5 @@
-// A room's decay curve at list size. All thumbnails share one square-root time axis, so a longer room looks longer
-// and a short one is still legible.
+// A room's decay curve at list size. Its width follows the square root of its duration, on one scale for all
+// thumbnails, so a longer room looks longer and a short one is still legible.
 
 import { StyleSheet } from 'react-native'
 import { Path } from 'react-native-svg'
@@ -10,18 +10,20 @@ import { useTheme } from '#views/hooks/use-theme.js'
 
 import { CHART_FLOOR_DB, get_curve_paths, get_visible_points } from './decay-geometry.js'
 
-const AXIS_SEC = 5
+const FULL_WIDTH_SEC = 5
 const PLOT_WIDTH = 54
 const PLOT_HEIGHT = 30
 const INSET_X = 5
 const INSET_Y = 6
 
-const get_x = (time_sec) => INSET_X + PLOT_WIDTH * Math.sqrt(time_sec / AXIS_SEC)
 const get_y = (level_db) => INSET_Y + PLOT_HEIGHT * level_db / CHART_FLOOR_DB
 
 export const DecayThumbnail = ({ room }) => {
   const theme = useTheme()
   const points = get_visible_points({ curve_db: room.decayCurveL, length_sec: room.lengthSec })
+  const duration_sec = points.at(-1).time_sec || room.lengthSec
+  const curve_width = PLOT_WIDTH * Math.sqrt(duration_sec / FULL_WIDTH_SEC)
+  const get_x = (time_sec) => INSET_X + curve_width * time_sec / duration_sec
   const paths = get_curve_paths({ points, get_x, get_y })
   return (
     <Display has_scan_lines={false} style={styles.thumbnail}>

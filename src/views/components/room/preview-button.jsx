@@ -6,11 +6,13 @@ import { useEffect } from 'react'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
+import { TOUCH_TARGET } from '#styles/metrics.js'
 import { Icon } from '#views/components/common/icon.jsx'
 import { Text } from '#views/components/common/text.jsx'
 import { Touchable } from '#views/components/common/touchable.jsx'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { useServices } from '#views/hooks/use-services.js'
+import { useIsNarrow } from '#views/hooks/use-size-class.js'
 import { useTheme } from '#views/hooks/use-theme.js'
 
 const STATUSES = {
@@ -19,8 +21,13 @@ const STATUSES = {
   playing: { icon: Square, label: 'Stop preview', message: 'Playing', detail: 'Guitar through this room' }
 }
 
+// The narrow layout keeps the detail on one line, so that the controls below do not move when playback starts.
+const REGULAR = { diameter: 52, gap: 14 }
+const NARROW = { diameter: TOUCH_TARGET, gap: 10 }
+
 export const PreviewButton = ({ metadata, read_channels }) => {
   const theme = useTheme()
+  const { diameter, gap } = useIsNarrow() ? NARROW : REGULAR
   const { preview_player } = useServices()
   const status = useStore(preview_player.store, (state) => state.status)
   const error = useStore(preview_player.store, (state) => state.error)
@@ -33,8 +40,10 @@ export const PreviewButton = ({ metadata, read_channels }) => {
   useEffect(() => () => { preview_player.reset() }, [preview_player])
 
   return (
-    <Touchable aria-label={label} aria-busy={status === 'loading'} on_press={toggle_playback} style={styles.row}>
-      <View style={[styles.circle, { borderColor: theme.accent }]}>
+    <Touchable
+      aria-label={label} aria-busy={status === 'loading'} on_press={toggle_playback} style={[styles.row, { gap }]}
+    >
+      <View style={[styles.circle, { width: diameter, borderRadius: diameter / 2, borderColor: theme.accent }]}>
         {icon ? <Icon icon={icon} size={19} color='accent' is_filled /> : <ActivityIndicator color={theme.accent} />}
       </View>
       <View style={styles.labels}>
@@ -46,7 +55,7 @@ export const PreviewButton = ({ metadata, read_channels }) => {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
-  circle: { width: 52, height: 52, borderRadius: 26, borderWidth: 1, alignItems: 'center', justifyContent: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  circle: { aspectRatio: 1, borderWidth: 1, alignItems: 'center', justifyContent: 'center' },
   labels: { flex: 1 }
 })

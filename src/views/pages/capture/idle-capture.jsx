@@ -37,9 +37,9 @@ const LOW_VOLUME = 0.5
 
 const ReadyReadout = () => {
   const noise_dbfs = useSampledLevel({ interval_ms: NOISE_INTERVAL_MS, combine: Math.min })
-  const verdict = noise_dbfs > NOISY_ROOM_DBFS ? 'Room is noisy' : 'Room is quiet'
+  const noise_label = noise_dbfs > NOISY_ROOM_DBFS ? 'Room is noisy' : 'Room is quiet'
   // A blank caption keeps the word from moving when the first level arrives.
-  return <RingReadout word='READY' caption={noise_dbfs === null ? '\u00a0' : verdict} />
+  return <RingReadout word='READY' caption={noise_dbfs === null ? '\u00a0' : noise_label} />
 }
 
 const StatusReadout = ({ permission, route_refusal }) => {

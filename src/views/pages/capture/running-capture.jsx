@@ -1,15 +1,17 @@
 // The Capture page from Start until Review. Each moving part updates itself, so the page renders once per phase.
 // Whatever changes while the microphone records is hidden from screen readers: their speech would be recorded.
 
+import AudioLines from 'lucide-react-native/icons/audio-lines'
 import { useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { clamp, Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated'
-import { useStore } from 'zustand'
+import { clamp, Easing, ReduceMotion, useDerivedValue, useSharedValue, withTiming } from 'react-native-reanimated'
 
 import { CLAP_THRESHOLD_DBFS } from '#core/capture/timings.js'
+import { GEOMETRY_TRANSITION_MS } from '#styles/metrics.js'
 import { Text } from '#views/components/common/text.jsx'
 import { Display } from '#views/components/display/display.jsx'
 import { RingReadout } from '#views/components/display/ring-readout.jsx'
+import { StatusMessage } from '#views/components/display/status-message.jsx'
 import { TickRing } from '#views/components/display/tick-ring.jsx'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { useServices } from '#views/hooks/use-services.js'
@@ -58,14 +60,11 @@ const TimedRing = ({ phase, started_ms }) => {
   return <TickRing fraction={fraction}><TimedReadout phase={phase} started_ms={started_ms} /></TickRing>
 }
 
-const PercentReadout = ({ store }) => {
-  const percent = useStore(store, ({ progress }) => Math.floor(progress * 20) * 5)
-  return <RingReadout number={`${percent}%`} />
-}
-
+// Processing reports its progress in a few large steps, which the ring eases between.
 const ProcessingRing = () => {
-  const { store } = useServices().capture_session
-  return <TickRing fraction={useStoreProgress(store)}><PercentReadout store={store} /></TickRing>
+  const progress = useStoreProgress(useServices().capture_session.store)
+  const fraction = useDerivedValue(() => withTiming(progress.get(), { duration: GEOMETRY_TRANSITION_MS }))
+  return <TickRing fraction={fraction}><RingReadout icon={AudioLines} caption='Measuring decay' /></TickRing>
 }
 
 export const RunningCapture = ({ method, capture_phase, phase_started_ms }) => {
@@ -83,10 +82,9 @@ export const RunningCapture = ({ method, capture_phase, phase_started_ms }) => {
         {!is_compact && <LevelHistory duration_sec={HISTORY_DURATIONS_SEC[method]} is_recording={!is_awaiting_clap} />}
         <InputMeter threshold_dbfs={is_awaiting_clap ? CLAP_THRESHOLD_DBFS : null} />
       </Display>
-      <View accessible aria-label={is_processing ? phase.title : 'Capturing'} style={styles.instruction}>
-        <Text variant='title' align='center'>{phase.title}</Text>
-        <Text variant='secondary' color='text_secondary' align='center'>{phase.message}</Text>
-      </View>
+      <StatusMessage
+        title={phase.title} message={phase.message} aria-label={is_processing ? phase.title : 'Capturing'}
+      />
     </>
   )
 }
@@ -95,6 +93,5 @@ const styles = StyleSheet.create({
   display: { flexGrow: 1 },
   steps: { flexDirection: 'row', gap: 6 },
   step: { flex: 1, gap: 7 },
-  step_bar: { height: 3 },
-  instruction: { gap: 2 }
+  step_bar: { height: 3 }
 })

@@ -1,7 +1,7 @@
 // Import: reading one file or why it was refused, or the progress and results of several.
 
 import Import from 'lucide-react-native/icons/import'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/shallow'
 
@@ -10,6 +10,7 @@ import { Text } from '#views/components/common/text.jsx'
 import { Display } from '#views/components/display/display.jsx'
 import { FailurePanel } from '#views/components/display/failure-panel.jsx'
 import { RingReadout } from '#views/components/display/ring-readout.jsx'
+import { StatusMessage } from '#views/components/display/status-message.jsx'
 import { TickRing } from '#views/components/display/tick-ring.jsx'
 import { useLastPresent } from '#views/hooks/use-last-present.js'
 import { useOpenPage } from '#views/hooks/use-open-page.js'
@@ -36,10 +37,7 @@ const SingleImport = ({ file_name, error, file_progress }) => {
         <TickRing fraction={file_progress}><RingReadout icon={Import} /></TickRing>
         <FileName name={file_name} />
       </Display>
-      <View>
-        <Text role='heading' variant='title' align='center'>Reading the file</Text>
-        <Text variant='secondary' color='text_secondary' align='center'>Measuring how its sound dies away.</Text>
-      </View>
+      <StatusMessage title='Reading the file' message='Measuring how its sound dies away.' />
     </>
   )
 }

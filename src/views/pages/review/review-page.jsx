@@ -15,15 +15,9 @@ import { useAction } from '#views/hooks/use-action.js'
 import { useLastPresent } from '#views/hooks/use-last-present.js'
 import { useOpenPage } from '#views/hooks/use-open-page.js'
 import { useServices } from '#views/hooks/use-services.js'
-import { useIsCompact } from '#views/hooks/use-size-class.js'
 import { Page } from '#views/layouts/page.jsx'
 import { ScreenContent } from '#views/layouts/screen.jsx'
 import { get_room_path, PATHS } from '#views/paths.js'
-
-// The chart's share of the window's height, and the share that it gives up for each notice.
-const CHART_HEIGHT_RATIO = 0.48
-const COMPACT_CHART_HEIGHT_RATIO = 0.36
-const NOTICE_HEIGHT_RATIO = 0.087
 
 const DiscardDialog = ({ source, on_dismiss }) => {
   const { review_store } = useServices()
@@ -70,8 +64,6 @@ export const ReviewPage = () => {
   const [is_confirming, set_is_confirming] = useState(false)
   const save = useAction(async () => open_page(get_room_path(await review_store.save())))
   const is_uncorrected = metadata.source === 'tone' && !metadata.corrected
-  const notice_count = warnings.length + Number(is_uncorrected)
-  const full_height_ratio = useIsCompact() ? COMPACT_CHART_HEIGHT_RATIO : CHART_HEIGHT_RATIO
 
   const confirm_discard = () => {
     if (save.is_running) return
@@ -93,7 +85,7 @@ export const ReviewPage = () => {
   return (
     <Page title='Review' on_close={confirm_discard} footer={footer} overlay={dialog}>
       <ScreenContent {...scroll_props}>
-        <DecayChart metadata={metadata} height_ratio={full_height_ratio - notice_count * NOTICE_HEIGHT_RATIO} />
+        <DecayChart metadata={metadata} />
         {warnings.map((warning) => <Notice key={warning} message={warning} />)}
         {is_uncorrected && <UncorrectedNotice />}
         <PreviewButton metadata={metadata} read_channels={async () => channels} />
