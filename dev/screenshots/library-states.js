@@ -4,9 +4,6 @@ const FILLED = 'scenario=filled-library'
 const LONG_NAME = 'Multi-storey car park, level 3 west ramp'
 const BATCH = ['Old Chapel.wav', 'demo.mp3', 'Steel Plate.wav', 'Old Chapel.wav', 'Grain Silo.aiff', 'Ambisonic.wav']
 
-const scroll_to_text = (app, text) =>
-  app.page.getByText(text, { exact: true }).last().evaluate((element) => element.scrollIntoView({ block: 'center' }))
-
 const search_rooms = (query) => async (app) => {
   await app.press_button('Search')
   await app.page.getByRole('textbox').fill(query)
@@ -24,15 +21,10 @@ const import_until = (file_names, text) => (app) => app.import_files(file_names)
 const pause_import_at = (file_names, text) => (app) =>
   app.pause_tasks_at(text).then(() => import_until(file_names, text)(app))
 
-const show_swiped_row = async (app) => {
-  await scroll_to_text(app, 'Tiled bathroom')
-  await app.swipe_row_left('Tiled bathroom')
-}
-
 const show_shortened_preview = async (app) => {
   await open_room('Stairwell', 'Preview')(app)
   await app.wait_for_text('Playing')
-  await app.page.getByRole('slider', { name: 'Length' }).click({ position: { x: 204, y: 22 } })
+  await app.page.getByRole('slider', { name: 'Length' }).click({ position: { x: 160, y: 22 } })
 }
 
 // The help page calls findLast, so it throws without it.
@@ -45,17 +37,17 @@ export const LIBRARY_STATES = {
   launch: { blocked_url: /rooms\/.*\.json$/, first_text: 'Afterroom' },
   'launch-storage-error': { query: 'scenario=storage-unavailable', first_text: 'Try again' },
   'unexpected-error': { reach: show_unexpected_error },
-  'rooms-fresh': {},
+  'rooms-fresh': { scroll_target: 'Capture your first room' },
   'rooms-filled': { query: FILLED },
-  'rooms-long-and-non-latin-names': { query: FILLED, reach: (app) => scroll_to_text(app, 'Église Saint-Étienne') },
-  'rooms-swiped': { query: FILLED, reach: show_swiped_row },
+  'rooms-long-and-non-latin-names': { query: FILLED, scroll_target: 'Église Saint-Étienne' },
+  'rooms-swiped': { query: FILLED, scroll_target: 'Stairwell', reach: (app) => app.swipe_row_left('Stairwell') },
   'rooms-search': { query: FILLED, has_keyboard: true, reach: search_rooms('room') },
   'rooms-search-empty': { query: FILLED, has_keyboard: true, reach: search_rooms('cathedral') },
-  'rooms-audio-missing': { query: 'scenario=missing-audio' },
+  'rooms-audio-missing': { query: 'scenario=missing-audio', scroll_target: 'Audio missing' },
   'rooms-recovered': { query: 'scenario=damaged-json', first_text: 'Recovered room' },
   room: { query: FILLED, reach: open_room('Stairwell') },
   'room-playing': { query: FILLED, reach: show_shortened_preview },
-  'room-scrolled': { query: FILLED, reach: (app) => app.open_room('Stairwell').then(() => scroll_to_text(app, '8k')) },
+  'room-scrolled': { query: FILLED, scroll_target: '8k', reach: open_room('Stairwell') },
   'room-preview-loading': { blocked_url: /guitar-loop\.wav$/, reach: open_room('Church', 'Preview') },
   'room-starter': { reach: open_room('Concert Hall') },
   'room-mono': { query: FILLED, reach: open_room('Spring tank') },
