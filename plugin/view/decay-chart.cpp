@@ -21,21 +21,32 @@ constexpr double MAX_AXIS_OVERRUN = 1.02;
 constexpr double MIN_TIME_LABEL_SPACING = 62;
 constexpr double MIN_LEVEL_LABEL_SPACING = 16;
 
-// `get_x_fraction` maps seconds to 0..1 across `plot`. The curve ends where it reaches the floor or the right edge.
-template <typename TimeScale>
-Polyline trace_curve(const DecayCurve& curve_db, double length_sec, Rect plot, TimeScale get_x_fraction) {
+struct DecayPoint {
+  double time_sec;
+  double level_db;
+};
+
+// The curve up to the exact time at which it reaches the floor.
+std::vector<DecayPoint> get_visible_points(const DecayCurve& curve_db, double length_sec) {
   const double step_sec = length_sec / static_cast<double>(curve_db.size() - 1);
-  Polyline points = {{plot.x, plot.y}};
-  double previous_db = 0;
-  for (std::size_t index = 1; index < curve_db.size() && previous_db > FLOOR_DB; ++index) {
+  std::vector<DecayPoint> points = {{0, 0}};
+  for (std::size_t index = 1; index < curve_db.size() && points.back().level_db > FLOOR_DB; ++index) {
+    const auto [previous_sec, previous_db] = points.back();
     const double level_db = std::clamp<double>(curve_db[index], -200, 0);
     const double visible_share = level_db < FLOOR_DB ? (FLOOR_DB - previous_db) / (level_db - previous_db) : 1;
-    const double x_fraction = get_x_fraction((static_cast<double>(index - 1) + visible_share) * step_sec);
-    if (x_fraction > 1.001) break;
-    points.push_back({plot.x + plot.width * x_fraction, plot.y + plot.height * std::min(level_db / FLOOR_DB, 1.0)});
-    previous_db = level_db;
+    points.push_back({previous_sec + visible_share * step_sec, std::max<double>(level_db, FLOOR_DB)});
   }
   return points;
+}
+
+// `axis_sec` is the time at the right edge of `plot`, where the curve is cut.
+Polyline trace_curve(const DecayCurve& curve_db, double length_sec, Rect plot, double axis_sec) {
+  Polyline line;
+  for (const auto& [time_sec, level_db] : get_visible_points(curve_db, length_sec)) {
+    if (time_sec > 1.001 * axis_sec) break;
+    line.push_back({plot.x + plot.width * time_sec / axis_sec, plot.y + plot.height * level_db / FLOOR_DB});
+  }
+  return line;
 }
 
 Polyline close_area(Polyline curve, Rect plot) {
@@ -110,17 +121,17 @@ void add_time_axis(DecayChart& chart, Rect plot, TimeAxis axis) {
 DecayChart compute_decay_chart(const Room& room, Size display, float length_percent) {
   const Rect plot = compute_plot(display);
   const TimeAxis axis = choose_time_axis(room.length_sec);
-  const auto get_x_fraction = [&](double time_sec) { return time_sec / (axis.step_sec * axis.interval_count); };
+  const double axis_sec = axis.step_sec * axis.interval_count;
 
   DecayChart chart;
-  chart.left_curve = trace_curve(room.left_curve, room.length_sec, plot, get_x_fraction);
-  if (room.right_curve) chart.right_curve = trace_curve(*room.right_curve, room.length_sec, plot, get_x_fraction);
+  chart.left_curve = trace_curve(room.left_curve, room.length_sec, plot, axis_sec);
+  if (room.right_curve) chart.right_curve = trace_curve(*room.right_curve, room.length_sec, plot, axis_sec);
   chart.area = close_area(chart.left_curve, plot);
   add_level_axis(chart, plot);
   add_time_axis(chart, plot, axis);
   chart.kept_width = display.width;
   if (length_percent < 100) {
-    chart.kept_width = plot.x + plot.width * std::min(get_x_fraction(room.length_sec * length_percent / 100), 1.0);
+    chart.kept_width = plot.x + plot.width * std::min(room.length_sec * length_percent / 100 / axis_sec, 1.0);
     chart.cut_line = {{chart.kept_width, plot.y}, {chart.kept_width, plot.get_bottom()}};
   }
   return chart;
@@ -129,11 +140,12 @@ DecayChart compute_decay_chart(const Room& room, Size display, float length_perc
 DecayChart compute_thumbnail(const Room& room, Size thumbnail) {
   const Rect plot = {THUMBNAIL_INSET, THUMBNAIL_INSET, thumbnail.width - 2 * THUMBNAIL_INSET,
                      thumbnail.height - 2 * THUMBNAIL_INSET};
-  // The square root keeps short rooms apart from each other.
-  const auto get_x_fraction = [](double time_sec) { return std::sqrt(time_sec / THUMBNAIL_DURATION_SEC); };
+  // The curve's share of the width is the square root of its share of the duration, which keeps short rooms apart.
+  const double decay_sec = get_visible_points(room.left_curve, room.length_sec).back().time_sec;
+  const double axis_sec = decay_sec / std::sqrt(decay_sec / THUMBNAIL_DURATION_SEC);
 
   DecayChart chart;
-  chart.left_curve = trace_curve(room.left_curve, room.length_sec, plot, get_x_fraction);
+  chart.left_curve = trace_curve(room.left_curve, room.length_sec, plot, axis_sec);
   chart.area = close_area(chart.left_curve, plot);
   return chart;
 }

@@ -28,7 +28,7 @@ struct DecayChart {
 
 DecayChart compute_decay_chart(const Room& room, Size display, float length_percent);
 
-// Only `left_curve` and `area`. All thumbnails share one time axis, so a longer room looks longer.
+// Only `left_curve` and `area`. All thumbnails share one scale, so a longer room looks longer.
 DecayChart compute_thumbnail(const Room& room, Size thumbnail);
 
 }  // namespace afterroom

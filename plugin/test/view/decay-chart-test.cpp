@@ -67,6 +67,11 @@ TEST_CASE("a room that decays four times as long has a thumbnail twice as wide")
   CHECK(get_width(compute_thumbnail(create_room(4, 4.5), THUMBNAIL).left_curve) == doctest::Approx(2 * short_width));
 }
 
+TEST_CASE("a straight decay is straight in its thumbnail") {
+  const Polyline curve = compute_thumbnail(create_room(2, 2), THUMBNAIL).left_curve;
+  CHECK(curve[21].x - curve[0].x == doctest::Approx(get_width(curve) / 3));
+}
+
 TEST_CASE("the longest room stays inside its thumbnail") {
   CHECK(compute_thumbnail(create_room(20, 20), THUMBNAIL).left_curve.back().x < THUMBNAIL.width);
 }
