@@ -20,11 +20,12 @@ const FRAME_MS = 17
 const LAYOUT_FRAME_COUNT = 3
 
 const PHONE = { width: 393, height: 852, keyboard_height: 336, top: 54, bottom: 34, text_scale: 1 }
+// The compact sizes come last, because they unmount Capture's level history.
 const SIZES = {
   phone: PHONE,
+  tablet: { width: 820, height: 1180, keyboard_height: 340, top: 24, bottom: 20, text_scale: 1 },
   small: { width: 320, height: 568, keyboard_height: 253, top: 20, bottom: 0, text_scale: 1 },
-  'large-text': { ...PHONE, text_scale: 2 },
-  tablet: { width: 820, height: 1180, keyboard_height: 340, top: 24, bottom: 20, text_scale: 1 }
+  'large-text': { ...PHONE, text_scale: 2 }
 }
 
 // Measuring a view and redrawing it each take a real frame and a frame of the paused clock.
