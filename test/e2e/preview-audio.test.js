@@ -15,9 +15,8 @@ import { get_peak } from '#core/dsp/levels.js'
 import { STOP_FADE_MS } from '#core/preview/preview-graph.js'
 import { create_draft } from '#core/rooms/draft.js'
 import { start_preview_browser } from '#dev/browser/preview-browser.js'
-import { run_steps } from '#dev/run-steps.js'
+import { run_steps, run_task } from '#dev/run-steps.js'
 import { create_node_files } from '#dev/stand-ins/node-files.js'
-import { run_task } from '#test/support/audio-files.js'
 import {
   concatenate_signals, create_decay, create_impulse, create_pink_noise, create_sine, get_error_db, get_rms_db
 } from '#test/support/signals.js'

@@ -6,8 +6,6 @@ import { run_task } from '#dev/run-steps.js'
 
 import { create_decay } from './signals.js'
 
-export { run_task }
-
 // Every bit depth holds these values exactly, and their two bytes differ.
 export const EXACT_CHANNELS = [[0, 0x1234, -0x8000, 0x7fff, -1], [0x0102, -0x4321, 1, 0, 0x4000]]
   .map((values) => Float32Array.from(values, (value) => value / 0x8000))
