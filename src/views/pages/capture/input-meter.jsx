@@ -1,4 +1,4 @@
-// The input level meter: live, with a fast attack, a slow release and a peak hold, or frozen at a capture's peak.
+// The input level meter: live, with a held peak, or frozen at the peak of a failed capture.
 
 import { useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
