@@ -1,11 +1,12 @@
 import { read_audio_file } from '#core/audio-file/read-audio-file.js'
+import { run_task } from '#dev/run-steps.js'
 import { create_memory_files } from '#dev/stand-ins/memory-files.js'
 import {
   build_aiff_bytes, build_chunk, build_data_chunk, build_ds64_chunk, build_format_chunk, build_mp3_bytes,
   build_wav_bytes, build_wav_container
 } from '#test/support/audio-file-bytes.js'
 import {
-  create_single_file, describe_refusal, EXACT_CHANNELS as channels, read_bytes, run_task
+  create_single_file, describe_refusal, EXACT_CHANNELS as channels, read_bytes
 } from '#test/support/audio-files.js'
 
 const DAMAGED = 'It is damaged or incomplete. Download or export it again.'

@@ -3,12 +3,13 @@
 import fc from 'fast-check'
 
 import { import_file } from '#core/rooms/import-file.js'
+import { run_task } from '#dev/run-steps.js'
 import {
   build_aiff_bytes, build_chunk, build_data_chunk, build_ds64_chunk, build_format_chunk, build_id3_tag, build_wav_bytes,
   build_wav_container, join_bytes
 } from '#test/support/audio-file-bytes.js'
 import {
-  create_decay_channels, create_single_file, describe_refusal, EXACT_CHANNELS, read_bytes, run_task
+  create_decay_channels, create_single_file, describe_refusal, EXACT_CHANNELS, read_bytes
 } from '#test/support/audio-files.js'
 
 const PARAMETERS = { seed: 20270101, numRuns: 300 }

@@ -2,10 +2,9 @@ import { get_peak } from '#core/dsp/levels.js'
 import { CancelledError } from '#core/errors.js'
 import { import_file } from '#core/rooms/import-file.js'
 import { WARNINGS } from '#core/rooms/warnings.js'
+import { run_task } from '#dev/run-steps.js'
 import { build_aiff_bytes, build_mp3_bytes, build_wav_bytes } from '#test/support/audio-file-bytes.js'
-import {
-  create_decay_channels, create_single_file, describe_refusal, import_bytes, run_task
-} from '#test/support/audio-files.js'
+import { create_decay_channels, create_single_file, describe_refusal, import_bytes } from '#test/support/audio-files.js'
 import { create_impulse, create_sine, get_error_db } from '#test/support/signals.js'
 
 const STORED_PEAK = 10 ** (-1 / 20)
