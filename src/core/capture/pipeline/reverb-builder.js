@@ -4,9 +4,9 @@
 import { FIRST_FULL_SEGMENT, measure_band_decays } from '#core/dsp/capture/band-decays.js'
 import { BANDS, select_bands, SIGNAL_RANGE } from '#core/dsp/capture/bands.js'
 import { decorrelate_mono } from '#core/dsp/capture/decorrelation.js'
-import { find_foreign_bass, get_residual_gains } from '#core/dsp/capture/residual-correction.js'
+import { plan_residual_correction } from '#core/dsp/capture/residual-correction.js'
 import { find_ringing_limits } from '#core/dsp/capture/speaker-ringing.js'
-import { plan_continued_band, plan_truncated_band, replace_lost_bass } from '#core/dsp/capture/tail-plan.js'
+import { plan_continued_band, plan_truncated_band } from '#core/dsp/capture/tail-plan.js'
 import { synthesise_response } from '#core/dsp/capture/tail-synthesis.js'
 import { OCTAVE_CENTRES_HZ } from '#core/dsp/octaves.js'
 import { get_median } from '#core/dsp/statistics.js'
@@ -38,21 +38,19 @@ const assess_quality = ({ bands, decays }) => ({
 })
 
 const plan_continued_bands = ({ bands, decays, fit_starts, band_limits, levelling_limit_hz }) => {
-  const power_gains = get_residual_gains({ decays, high_hz: levelling_limit_hz })
-  const plans = bands.map((band, index) => plan_continued_band({
+  const corrections = plan_residual_correction({ decays, high_hz: levelling_limit_hz })
+  return bands.map((band, index) => plan_continued_band({
     band,
     decay: decays[index],
+    correction: corrections[index],
     is_bass: BANDS[index].is_bass,
     fit_start: fit_starts[index],
-    ringing_limits: band_limits[index],
-    power_gain: power_gains[index]
+    ringing_limits: band_limits[index]
   }))
-  const is_foreign = find_foreign_bass({ decays, high_hz: levelling_limit_hz })
-  return replace_lost_bass({ plans, bands, decays, power_gains, is_foreign })
 }
 
 // `reflections` come from isolate_reflections() and `bands` from delimit_bands(). Bands below `levelling_limit_hz` get
-// the residual correction. Returns { channels, snr_db, is_disturbed, measured_octaves }.
+// the residual correction, so 0 disables it. Returns { channels, snr_db, is_disturbed, measured_octaves }.
 export function * build_reverb ({ reflections, bands, has_speaker_ringing = false, levelling_limit_hz }) {
   const band_limits = has_speaker_ringing ? yield * find_ringing_limits({ bands }) : bands.map(() => [])
   const fit_starts = band_limits.map((limits) => Math.max(FIRST_FULL_SEGMENT, limits.length))

@@ -5,8 +5,8 @@ import { get_peak } from '#core/dsp/levels.js'
 
 import { count_undisturbed_segments } from './band-disturbances.js'
 import { resolve_slopes } from './band-slopes.js'
-import { BANDS, count_segments } from './bands.js'
-import { fit_decay, match_initial_energy } from './decay-fit.js'
+import { BANDS, count_segments, get_energy_variance } from './bands.js'
+import { estimate_decay, match_initial_energy, refine_decay } from './decay-fit.js'
 import { correct_noise_floor, count_segments_above } from './noise-floor.js'
 
 // The earlier segments overlap the silence that replaces the direct sound.
@@ -22,6 +22,9 @@ const USABLE_BASS_RATIO = db_to_power(20)
 // The initial energy is matched to this much of the start of the decay.
 const OPENING_DECAY_DB = 10
 const MIN_OPENING_SEGMENT_COUNT = count_segments(0.1)
+// The middle of that opening is about this far below its start.
+const OPENING_MIDDLE_DB = 6
+const REFINEMENT_COUNT = 3
 
 // Returns, for each band, its `energies` up to any disturbance, its `noise_energy`, `is_disturbed`, and `clear_count`:
 // the number of segments before it sinks into the noise.
@@ -39,28 +42,41 @@ export function * delimit_bands ({ band_energies, noise_energies, echo_segment_c
   return bands
 }
 
-const describe_decay = ({ band: { energies, noise_energy }, start, slope_db, is_fitted }) => {
-  const opening_count = Math.max(MIN_OPENING_SEGMENT_COUNT, Math.round(OPENING_DECAY_DB / slope_db))
-  const opening_energies = energies.subarray(start, start + opening_count)
-  const start_energy = match_initial_energy({ energies: opening_energies, noise_energy, slope_db })
+// `energies` begin at segment `start`.
+const describe_decay = ({ energies, noise_energy, bin_count, start, slope_db }) => {
+  const segment_count = Math.max(MIN_OPENING_SEGMENT_COUNT, Math.round(OPENING_DECAY_DB / slope_db))
+  const start_energy = match_initial_energy({ energies: energies.subarray(0, segment_count), noise_energy, slope_db })
   const initial_energy = start_energy * db_to_power(slope_db * start)
   const snr_db = initial_energy > 0 ? power_to_db(initial_energy / noise_energy) : -Infinity
-  return { slope_db, initial_energy, snr_db, is_fitted }
+  const clean_deviation_db = power_to_db(Math.E) * Math.sqrt(get_energy_variance({ bin_count, segment_count }))
+  const level_deviation_db = clean_deviation_db * (1 + db_to_power(OPENING_MIDDLE_DB - snr_db))
+  return { slope_db, initial_energy, level_deviation_db, snr_db }
 }
 
-// Fits each band from its element of `fit_starts` on. Returns null if no band decays, and otherwise { slope_db,
-// initial_energy, snr_db, is_fitted } for each band, with the energy and its ratio to the noise taken at segment 0.
-export function * measure_band_decays ({ bands, fit_starts }) {
-  const fits = []
-  for (const [index, { energies, noise_energy, is_disturbed }] of bands.entries()) {
-    const { bin_count, is_bass } = BANDS[index]
-    const fit = fit_decay({ energies: energies.subarray(fit_starts[index]), noise_energy, bin_count, is_disturbed })
-    const is_usable = fit !== null && fit.start_energy >= noise_energy * (is_bass ? USABLE_BASS_RATIO : USABLE_RATIO)
-    fits.push(is_usable ? fit : null)
-    yield
-  }
-  if (!fits.some(Boolean)) return null
+const select_usable_fit = (fit, { noise_energy, is_bass }) =>
+  fit !== null && fit.start_energy >= noise_energy * (is_bass ? USABLE_BASS_RATIO : USABLE_RATIO) ? fit : null
 
-  return resolve_slopes(fits).map((slope_db, index) =>
-    describe_decay({ band: bands[index], start: fit_starts[index], slope_db, is_fitted: fits[index] !== null }))
+// Fits each band from its element of `fit_starts` on. Returns null if no band decays, and otherwise { slope_db,
+// initial_energy, level_deviation_db, snr_db, is_fitted } for each band. The energy, its standard deviation and its
+// ratio to the noise are those of segment 0.
+export function * measure_band_decays ({ bands, fit_starts }) {
+  const inputs = bands.map((band, index) =>
+    ({ ...BANDS[index], ...band, start: fit_starts[index], energies: band.energies.subarray(fit_starts[index]) }))
+  let fits = inputs.map(estimate_decay)
+  let usable_fits, slopes_db
+
+  // Each refinement starts from the smoothed slope, so a band's own error sets neither its range nor its weight.
+  for (let pass = 0; pass <= REFINEMENT_COUNT; pass++) {
+    yield
+    if (pass > 0) {
+      fits = fits.map((fit, index) =>
+        fit && refine_decay({ ...inputs[index], start_energy: fit.start_energy, slope_db: slopes_db[index] }))
+    }
+    usable_fits = fits.map((fit, index) => select_usable_fit(fit, inputs[index]))
+    if (!usable_fits.some(Boolean)) return null
+    slopes_db = resolve_slopes(usable_fits)
+  }
+
+  return inputs.map((input, index) =>
+    ({ ...describe_decay({ ...input, slope_db: slopes_db[index] }), is_fitted: usable_fits[index] !== null }))
 }

@@ -1,47 +1,40 @@
-// Turns the separate fits of the bands into one slope for every band. A narrow band of a short or noisy decay holds
-// few independent values, so its own fit is uncertain, while a room's decay changes only gradually with frequency.
+// Turns the separate fits of the bands into one slope for every band, with a prior on how rooms decay.
 
-import { get_median, get_sum } from '#core/dsp/statistics.js'
+import { get_median } from '#core/dsp/statistics.js'
 
+import { BAND_CORRELATIONS, BAND_OCTAVES, smooth_across_bands } from './band-smoothing.js'
 import { BANDS, count_segments, LONGEST_RELATIVE_DECAY, select_bands } from './bands.js'
 
-// The prior: ln(slope) rises by 0.08 ± 0.05 per octave, and departs from that line with the square of the distance
-// in octaves and by a little more in each band.
-const TYPICAL_TREND = 0.08
-const TREND_DEVIATION = 0.05
-const CURVATURE_DEVIATION = 0.025
-const BAND_DEVIATION = 0.03
+// Walls absorb more as the frequency rises: by this much in ln(slope) per octave.
+const TYPICAL_TREND = 0.075
+// Standard deviations of ln(slope) from the typical room: of all bands together, of the trend, of a smooth curve, and
+// of each band alone. Humidity changes the share of the air.
+const DEVIATIONS = { overall: 1, trend: 0.035, curve: 0.06, band: 0.02, air: 0.25 }
+// In the lowest bands, up to about 3 kHz, the walls absorb far more than the air.
+const WALL_BAND_COUNT = 9
 const REFERENCE_RANGE = { low_hz: 500, high_hz: 1300 }
 
-// Air absorbs about 10 dB/s at 4 kHz, rising with the square of the frequency, which no line in octaves follows.
-const get_air_slope_db = (frequency_hz) => 10 * (frequency_hz / 4000) ** 2 / count_segments(1)
+// Air absorbs about 8 dB/s at 4 kHz, rising with the square of the frequency.
+const AIR_SLOPES_DB = BANDS.map(({ centre_hz }) => 8 * (centre_hz / 4000) ** 2 / count_segments(1))
 
-// The value at `centre_hz` of a weighted regression of ln(slope) on octaves, with the typical trend as its prior.
-const predict_slope = ({ fits, centre_hz }) => {
-  const points = fits.flatMap((fit, index) => {
-    if (!fit) return []
-    const octaves = Math.log2(BANDS[index].centre_hz / centre_hz)
-    const air_share = (get_air_slope_db(BANDS[index].centre_hz) - get_air_slope_db(centre_hz)) / fit.slope_db
-    const variance = fit.variance + BAND_DEVIATION ** 2 + (CURVATURE_DEVIATION * octaves ** 2) ** 2 + air_share ** 2
-    return { octaves, log_slope: Math.log(fit.slope_db), weight: 1 / variance }
-  })
-  const sum_weighted = (get_term) => get_sum(points.map((point) => point.weight * get_term(point)))
-  const total_weight = sum_weighted(() => 1)
-  const mean_octaves = sum_weighted(({ octaves }) => octaves) / total_weight
-  const mean_log_slope = sum_weighted(({ log_slope }) => log_slope) / total_weight
+const create_prior = (wall_slope_db) => {
+  const slopes_db = BAND_OCTAVES.map((octaves, index) =>
+    wall_slope_db * Math.exp(TYPICAL_TREND * octaves) + AIR_SLOPES_DB[index])
+  const air_deviations = slopes_db.map((slope_db, index) => DEVIATIONS.air * AIR_SLOPES_DB[index] / slope_db)
 
-  const prior_weight = 1 / TREND_DEVIATION ** 2
-  const covariance = sum_weighted(({ octaves, log_slope }) => (octaves - mean_octaves) * log_slope)
-  const spread = sum_weighted(({ octaves }) => (octaves - mean_octaves) ** 2)
-  const trend = (covariance + prior_weight * TYPICAL_TREND) / (spread + prior_weight)
-  return Math.exp(mean_log_slope - trend * mean_octaves)
+  const get_covariance = (row, column) =>
+    DEVIATIONS.overall ** 2 +
+    DEVIATIONS.trend ** 2 * BAND_OCTAVES[row] * BAND_OCTAVES[column] +
+    (DEVIATIONS.curve ** 2 + air_deviations[row] * air_deviations[column]) * BAND_CORRELATIONS[row][column] +
+    (row === column ? DEVIATIONS.band ** 2 : 0)
+  return { prior_means: slopes_db.map(Math.log), get_covariance }
 }
 
 // `fits` holds null for each band without a usable fit, and at least one fit.
 export const resolve_slopes = (fits) => {
-  // The trend is extended by one octave at most below the fitted bands: in many real rooms it reverses in the bass.
-  const lowest_hz = BANDS[fits.findIndex(Boolean)].centre_hz / 2
-  const slopes_db = BANDS.map(({ centre_hz }) => predict_slope({ fits, centre_hz: Math.max(centre_hz, lowest_hz) }))
+  const prior = create_prior(get_median(fits.filter(Boolean).slice(0, WALL_BAND_COUNT).map(({ slope_db }) => slope_db)))
+  const measurements = fits.map((fit) => fit && { value: Math.log(fit.slope_db), variance: fit.variance })
+  const slopes_db = smooth_across_bands({ measurements, ...prior }).map(Math.exp)
   const slowest_db = get_median(select_bands({ values: slopes_db, ...REFERENCE_RANGE })) / LONGEST_RELATIVE_DECAY
   return slopes_db.map((slope_db) => Math.max(slope_db, slowest_db))
 }

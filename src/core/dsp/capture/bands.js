@@ -26,6 +26,10 @@ export const BANDS = EDGE_BINS.slice(1).map((end_bin, index) => {
 
 export const count_segments = (duration_sec) => Math.round(duration_sec * ROOM_SAMPLE_RATE / SEGMENT_HOP)
 
+// The relative variance of the energy of a diffuse field in a block of the grid. Segments overlap by half, so two of
+// its cells hold one independent value.
+export const get_energy_variance = ({ bin_count, segment_count }) => 2 / (bin_count * segment_count)
+
 // Of `values`, which holds one element per band, those whose band is centred between the two frequencies.
 export const select_bands = ({ values, low_hz, high_hz }) =>
   values.filter((_, index) => BANDS[index].centre_hz >= low_hz && BANDS[index].centre_hz < high_hz)

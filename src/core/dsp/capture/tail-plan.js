@@ -5,8 +5,8 @@
 
 import { db_to_power, power_to_db } from '#core/dsp/decibels.js'
 
-import { BANDS, count_segments } from './bands.js'
-import { match_initial_energy } from './decay-fit.js'
+import { count_segments } from './bands.js'
+import { match_initial_energy, SUBMERGED_DECAY_DB } from './decay-fit.js'
 import { count_segments_above } from './noise-floor.js'
 
 const MAX_SEGMENT_COUNT = count_segments(8)
@@ -36,18 +36,35 @@ const count_kept_segments = ({ band: { energies, clear_count }, decay: { slope_d
   return Math.min(audible_count, Math.max(clear_count, Math.ceil(FINAL_DECAY_DB / slope_db)), energies.length)
 }
 
-export const plan_continued_band = ({ band, decay, is_bass, fit_start, ringing_limits, power_gain }) => {
-  const { energies, noise_energy, is_disturbed } = band
-  const { slope_db, initial_energy } = decay
-  const kept_count = count_kept_segments({ band, decay, is_bass })
-
-  const matched_start = Math.max(fit_start, kept_count - Math.ceil(MATCHED_DECAY_DB / slope_db))
-  const matched_energies = energies.subarray(matched_start, kept_count)
-  const matched_energy = match_initial_energy({ energies: matched_energies, noise_energy, slope_db }) *
-    db_to_power(-slope_db * matched_energies.length)
+// The energy of the decay in segment `kept_count`, matched to the segments from `matched_start` on.
+const measure_end_energy = ({ band, decay: { slope_db, initial_energy }, matched_start, kept_count }) => {
+  const energies = band.energies.subarray(matched_start, kept_count + Math.round(SUBMERGED_DECAY_DB / slope_db))
+  const matched_energy = match_initial_energy({ energies, noise_energy: band.noise_energy, slope_db })
   // The last segments before a disturbance may already hold some of it.
-  const highest_energy = is_disturbed ? initial_energy * db_to_power(-slope_db * kept_count) : Infinity
-  const end_energy = Math.min(matched_energy, highest_energy)
+  const highest_energy = band.is_disturbed ? initial_energy * db_to_power(-slope_db * kept_count) : Infinity
+  return Math.min(matched_energy * db_to_power(-slope_db * (kept_count - matched_start)), highest_energy)
+}
+
+// A band that was lost in the noise or under a thump is synthesised from its start, so that the room does not sound
+// thin. The first segment is left silent, like the direct sound in it.
+const plan_lost_band = ({ decay: { slope_db }, correction: { expected_energy } }) => ({
+  gains: [0],
+  matched_start: 1,
+  continuation_energy: expected_energy * db_to_power(-slope_db),
+  slope_db,
+  segment_count: Math.min(MAX_SEGMENT_COUNT, Math.ceil(FINAL_DECAY_DB / slope_db))
+})
+
+// `correction` comes from plan_residual_correction().
+export const plan_continued_band = ({ band, decay, correction, is_bass, fit_start, ringing_limits }) => {
+  const kept_count = count_kept_segments({ band, decay, is_bass })
+  if (kept_count <= fit_start || correction.is_foreign) return plan_lost_band({ decay, correction })
+
+  const { energies, noise_energy } = band
+  const { slope_db, initial_energy } = decay
+  const { power_gain } = correction
+  const matched_start = Math.max(fit_start, kept_count - Math.ceil(MATCHED_DECAY_DB / slope_db))
+  const end_energy = measure_end_energy({ band, decay, matched_start, kept_count })
   const fallen_db = end_energy > 0 ? Math.max(0, power_to_db(initial_energy / end_energy)) : Infinity
   const continued_count = Math.max(0, Math.ceil((FINAL_DECAY_DB - fallen_db) / slope_db))
 
@@ -58,27 +75,6 @@ export const plan_continued_band = ({ band, decay, is_bass, fit_start, ringing_l
     slope_db,
     segment_count: Math.min(MAX_SEGMENT_COUNT, kept_count + continued_count)
   }
-}
-
-// A bass band that was lost in the noise or under a thump is synthesised from its start, so that the room does not
-// sound thin. It gets the level of the lowest band above the bass, but no more than the recording could have hidden.
-export const replace_lost_bass = ({ plans, bands, decays, power_gains, is_foreign }) => {
-  const source_index = BANDS.findIndex(({ is_bass }) => !is_bass)
-  const density = decays[source_index].initial_energy * power_gains[source_index] / BANDS[source_index].bin_count
-
-  return plans.map((plan, index) => {
-    if (index >= source_index || (plan.segment_count > 0 && !is_foreign[index])) return plan
-    const { slope_db, initial_energy } = decays[index]
-    const hidden_energy = Math.max(initial_energy, bands[index].noise_energy)
-    return {
-      // The first segment is left silent, like the direct sound in it.
-      gains: [0],
-      matched_start: 1,
-      continuation_energy: Math.min(density * BANDS[index].bin_count, hidden_energy) * db_to_power(-slope_db),
-      slope_db,
-      segment_count: Math.min(MAX_SEGMENT_COUNT, Math.ceil(FINAL_DECAY_DB / slope_db))
-    }
-  })
 }
 
 // For a response in which no band has a measurable decay.

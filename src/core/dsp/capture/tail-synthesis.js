@@ -3,26 +3,18 @@
 
 import { db_to_amplitude } from '#core/dsp/decibels.js'
 import { apply_fade_out } from '#core/dsp/fades.js'
-import { create_random } from '#core/dsp/random.js'
 import { ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
 import { get_sum } from '#core/dsp/statistics.js'
 
 import { BANDS, SEGMENT_SIZE } from './bands.js'
 import { synthesise_segments } from './spectrogram.js'
+import { create_noise_writer } from './tail-noise.js'
 
-const NOISE_SEED = 1
-// Each band of each segment reads a random stretch of one table, which is far cheaper than a sine per bin.
-const PHASOR_COUNT = 8192
 // Enough to estimate a bin's power within 1 dB.
 const AVERAGED_SEGMENT_COUNT = 24
 // Unrelated segments add in power where those of one signal add in amplitude, and so lose 3 dB in overlap-add.
 const OVERLAP_POWER_GAIN = 2
 const FADE_FRAME_COUNT = ROOM_SAMPLE_RATE / 20
-
-const create_phasors = (get_random) => {
-  const angles = new Float32Array(PHASOR_COUNT + SEGMENT_SIZE).map(() => 2 * Math.PI * get_random())
-  return { cosines: angles.map(Math.cos), sines: angles.map(Math.sin) }
-}
 
 // Separates the two channels of a spectrum by their symmetry, and adds the power of each bin of the band.
 const add_bin_powers = (left_powers, right_powers, [real, imag], { first_bin, bin_count }) => {
@@ -67,29 +59,6 @@ const copy_band = ([real, imag], [source_real, source_imag], { first_bin, end_bi
   }
 }
 
-const create_noise_writer = () => {
-  const get_random = create_random(NOISE_SEED)
-  const phasors = create_phasors(get_random)
-
-  return ([real, imag], { left, right }, { first_bin, bin_count }, gain) => {
-    const { cosines, sines } = phasors
-    let left_index = Math.floor(get_random() * PHASOR_COUNT)
-    let right_index = Math.floor(get_random() * PHASOR_COUNT)
-    for (let index = 0, bin = first_bin, mirror = SEGMENT_SIZE - bin; index < bin_count; index++, bin++, mirror--) {
-      const left_amplitude = left[index] * gain
-      const right_amplitude = right[index] * gain
-      const left_real = left_amplitude * cosines[left_index]
-      const left_imag = left_amplitude * sines[left_index++]
-      const right_real = right_amplitude * cosines[right_index]
-      const right_imag = right_amplitude * sines[right_index++]
-      real[bin] = left_real - right_imag
-      imag[bin] = left_imag + right_real
-      real[mirror] = left_real + right_imag
-      imag[mirror] = right_real - left_imag
-    }
-  }
-}
-
 export function * synthesise_response ({ spectra, plans, channel_count }) {
   const write_noise = create_noise_writer()
   yield
@@ -102,7 +71,8 @@ export function * synthesise_response ({ spectra, plans, channel_count }) {
     if (continued_count < 0) {
       copy_band(spectrum, spectra[segment_index], BANDS[index], gains[segment_index])
     } else if (segment_index < segment_count) {
-      write_noise(spectrum, amplitudes[index], BANDS[index], db_to_amplitude(-slope_db * continued_count))
+      const gain = db_to_amplitude(-slope_db * continued_count)
+      write_noise(spectrum, segment_index, amplitudes[index], BANDS[index], gain)
     }
   })
   const segment_count = Math.max(...plans.map((plan) => plan.segment_count))
