@@ -3,7 +3,7 @@
 
 import { amplitude_to_db } from '#core/dsp/decibels.js'
 import { get_peak } from '#core/dsp/levels.js'
-import { create_sweep } from '#core/dsp/sweep.js'
+import { get_shared_sweep } from '#core/dsp/sweep.js'
 import { CancelledError, create_user_error } from '#core/errors.js'
 
 import { load_compensation } from './device-profiles.js'
@@ -38,7 +38,6 @@ export const create_audio_engine = ({ platform, directories, run_task }) => {
   const microphone_closings = create_emitter()
   let latest_stream = null
   let active_controller = null
-  let sweep = null
 
   // A capture takes over the meter's stream, so Start does not wait for the audio session a second time.
   const get_open_stream = () => {
@@ -72,7 +71,7 @@ export const create_audio_engine = ({ platform, directories, run_task }) => {
     }
 
     if (method === 'tone') {
-      sweep ??= await run_task({ steps: create_sweep(), signal })
+      const sweep = await run_task({ steps: get_shared_sweep(), signal })
       enqueue_task(pipeline.prepare())
       const play_sweep = () => play({ samples: sweep })
       await record_tone({ read: stream.read, write, play_sweep, sample_rate, set_phase })

@@ -10,7 +10,7 @@ import { BACKGROUND_LEAD_FRAMES, find_direct_peak, measure_prominence_db } from 
 import { apply_power_gain } from '#core/dsp/capture/equalisers.js'
 import { is_still_falling, measure_noise_floors } from '#core/dsp/capture/noise-floor.js'
 import { count_frames, ROOM_SAMPLE_RATE } from '#core/dsp/sample-rate.js'
-import { create_sweep, get_sweep_time_sec, SWEEP_END_HZ, SWEEP_START_HZ } from '#core/dsp/sweep.js'
+import { get_shared_sweep, get_sweep_time_sec, SWEEP_END_HZ, SWEEP_START_HZ } from '#core/dsp/sweep.js'
 import { create_user_error } from '#core/errors.js'
 
 import { isolate_reflections, REQUIRED_REFLECTIONS_SEC } from './reflections.js'
@@ -36,7 +36,7 @@ const EXTENSION_SEC = 0.9
 export function * create_tone_response ({ recording, equaliser, is_builtin }) {
   const start_index = count_frames(NOISE_REFERENCE_SEC) - ORIGIN_INDEX
   const deconvolver = yield * create_deconvolver({
-    sweep: yield * create_sweep(),
+    sweep: yield * get_shared_sweep(),
     start_hz: SWEEP_START_HZ,
     end_hz: SWEEP_END_HZ,
     recording: recording.channels.map((samples) => samples.subarray(start_index))

@@ -4,7 +4,7 @@
 import Hand from 'lucide-react-native/icons/hand'
 
 import { CLAP_TAIL_SEC, CLAP_WINDOW_SEC, COUNTDOWN_SEC, SWEEP_SEC, TONE_TAIL_SEC } from '#core/capture/timings.js'
-import { SWEEP_END_HZ, SWEEP_START_HZ } from '#core/dsp/sweep.js'
+import { get_sweep_frequency_hz } from '#core/dsp/sweep.js'
 
 const TONE_SEC = COUNTDOWN_SEC + SWEEP_SEC + TONE_TAIL_SEC
 const SWEEP_START_FRACTION = COUNTDOWN_SEC / TONE_SEC
@@ -14,7 +14,7 @@ const TAIL_START_FRACTION = (COUNTDOWN_SEC + SWEEP_SEC) / TONE_SEC
 const count_seconds = (remaining_sec) => String(Math.max(1, Math.ceil(remaining_sec)))
 
 const get_sweep_readout = (elapsed_sec) => {
-  const frequency_hz = SWEEP_START_HZ * (SWEEP_END_HZ / SWEEP_START_HZ) ** (elapsed_sec / SWEEP_SEC)
+  const frequency_hz = get_sweep_frequency_hz(elapsed_sec)
   const caption = `${count_seconds(SWEEP_SEC + TONE_TAIL_SEC - elapsed_sec)} s left`
   return frequency_hz < 1000
     ? { number: String(Math.floor(frequency_hz)), unit: 'Hz', caption }
