@@ -37,7 +37,7 @@ export const create_services = async ({ platform }) => {
     settings_store,
     room_store,
     review_store,
-    importer: create_importer({ files, room_store, review_store, run_task }),
+    importer: create_importer({ files, directories, room_store, review_store, run_task }),
     share_room: create_room_sharer({ files, directories, room_store, run_task, share_file }),
     capture_session: create_capture_session({ platform, directories, run_task, settings_store, review_store }),
     preview_player: create_preview_player({ platform, directories, run_task })

@@ -21,7 +21,7 @@ const describe_error = (cause) => {
   return { message, detail }
 }
 
-export const create_importer = ({ files, room_store, review_store, run_task }) => {
+export const create_importer = ({ files, directories, room_store, review_store, run_task }) => {
   const store = createStore(() => IDLE_STATE)
   // A stopped batch finishes its current file operation before the next batch starts.
   const enqueue_batch = limit_concurrency(1)
@@ -59,7 +59,7 @@ export const create_importer = ({ files, room_store, review_store, run_task }) =
   }
 
   const save_unless_identical = async ({ draft, signal }) => {
-    const path = `${(await files.get_directories()).cache}/import.wav`
+    const path = `${directories.cache}/import.wav`
     try {
       await write_draft_wav({ files, path, draft, run_task, signal })
       const identical_room = find_identical_room(await files.hash_file({ path }))
