@@ -10,6 +10,8 @@ import { start_preview_graph, STOP_FADE_MS } from './preview-graph.js'
 import { count_audible_frames } from './preview-impulse.js'
 import { watch_for_stop_events } from './stop-events.js'
 
+export const MIN_LENGTH_PERCENT = 10
+
 const GUITAR_LOOP_ASSET = 'audio/guitar-loop.wav'
 const INITIAL_STATE = Object.freeze({ status: 'stopped', mix_percent: 30, length_percent: 100, error: null })
 const PLAYBACK_FAILURE = Object.freeze({

@@ -5,6 +5,7 @@ import Share from 'lucide-react-native/icons/share'
 import { StyleSheet, View } from 'react-native'
 import { Circle, Path } from 'react-native-svg'
 
+import { MIN_LENGTH_PERCENT } from '#core/preview/preview-player.js'
 import { Icon } from '#views/components/common/icon.jsx'
 import { Text } from '#views/components/common/text.jsx'
 import { Canvas } from '#views/components/display/display.jsx'
@@ -68,7 +69,7 @@ export const PluginIllustration = ({ room }) => {
     <Illustration label='The plug-in: a room picker, a Mix knob and a Length knob' control={picker}>
       <View style={styles.knobs}>
         <Knob label='Mix' percent={50} />
-        <Knob label='Length' percent={60} min={10} />
+        <Knob label='Length' percent={60} min={MIN_LENGTH_PERCENT} />
       </View>
     </Illustration>
   )

@@ -3,6 +3,7 @@
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
+import { MIN_LENGTH_PERCENT } from '#core/preview/preview-player.js'
 import { ROOM_FAILURES } from '#core/rooms/room-failures.js'
 import { Fieldset } from '#views/components/common/fieldset.jsx'
 import { Notice } from '#views/components/common/notice.jsx'
@@ -12,7 +13,6 @@ import { PreviewButton } from '#views/components/room/preview-button.jsx'
 import { useServices } from '#views/hooks/use-services.js'
 
 const CHART_HEIGHT_RATIO = 0.317
-const MIN_LENGTH_PERCENT = 10
 const MISSING_AUDIO_MESSAGE = `${ROOM_FAILURES.missing_audio.message}. ${ROOM_FAILURES.missing_audio.detail}`
 
 const PreviewControls = ({ room }) => {
