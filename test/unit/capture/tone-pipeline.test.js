@@ -1,52 +1,25 @@
 // Tone captures of exactly known responses.
 
-import { create_capture_pipeline } from '#core/capture/pipeline/capture-pipeline.js'
 import { design_high_pass, design_low_pass } from '#core/dsp/filter-design.js'
 import { create_filter } from '#core/dsp/filter.js'
 import { apply_gain, get_energy, get_peak } from '#core/dsp/levels.js'
-import { create_sweep } from '#core/dsp/sweep.js'
 import { WARNINGS } from '#core/rooms/warnings.js'
 import { run_steps } from '#dev/run-steps.js'
 import { convolve } from '#dev/simulation/convolve.js'
 import { create_white_noise } from '#dev/simulation/white-noise.js'
-import { capture_recording, create_route } from '#test/support/captures.js'
+import { capture_recording } from '#test/support/captures.js'
 import { get_band, get_error_percent, measure_energy_db } from '#test/support/reverb-measurements.js'
 import {
   concatenate_signals, create_decay, create_impulse, create_sine, get_error_db, mix_signals
 } from '#test/support/signals.js'
-
-const FRAME_COUNT = 10.5 * 48000
-const SWEEP_START = 1.5 * 48000
-const NO_TONE = 'No tone heard — turn the volume up and unplug headphones'
-const sweep = run_steps(create_sweep())
-
-const record_sweep = ({ impulses, latency_frames = 2400, samples = sweep }) => {
-  const sounds = convolve({ samples, impulses })
-  const gain = 0.5 / Math.max(...sounds.map(get_peak))
-  const channels = sounds.map((sound) => {
-    const recorded = new Float32Array(FRAME_COUNT)
-    recorded.set(sound.map((sample) => sample * gain), SWEEP_START + latency_frames)
-    return recorded
-  })
-  return { sample_rate: 48000, channels }
-}
-
-const add_direct_sound = (reverb) =>
-  mix_signals(reverb, create_impulse({ frame_count: 1, amplitude: Math.sqrt(1000 * get_energy(reverb)) }))
+import {
+  add_direct_sound, capture_samples, clean_samples, create_pipeline, FRAME_COUNT, record_sweep, sweep, SWEEP_START
+} from '#test/support/tone-recordings.js'
 
 const find_peak_index = (samples) => {
   const peak = get_peak(samples)
   return samples.findIndex((sample) => Math.abs(sample) === peak)
 }
-
-// A 1 s decay behind a direct sound with 30 dB more energy, without noise.
-const [clean_samples] = record_sweep({ impulses: [add_direct_sound(create_decay({ rt60_sec: 1, duration_sec: 1.5 }))] })
-  .channels
-const capture_samples = (samples, options) =>
-  capture_recording({ recording: { sample_rate: 48000, channels: [samples] }, ...options })
-const replace_sample = (index, value) => clean_samples.slice().fill(value, index, index + 1)
-const create_pipeline = () =>
-  create_capture_pipeline({ method: 'tone', sample_rate: 48000, channel_count: 1, route: create_route('usb') })
 
 describe('a decay behind a direct sound with 30 dB more energy', () => {
   let corrected, uncorrected
@@ -205,28 +178,6 @@ test('the compensation restores 250 Hz, where a phone speaker is 12 dB down, to 
   expect(Math.abs(get_bass_db(draft.channels) - get_bass_db([reverb]))).toBeLessThan(3)
 })
 
-test.each([
-  ['ends 1 s early', () => clean_samples.subarray(0, -48000)],
-  ['goes on and clips after its end', () => concatenate_signals(clean_samples, new Float32Array(9600).fill(1))],
-  ['starts 100 ms late', () => clean_samples.subarray(4800)],
-  ['clips during the countdown', () => replace_sample(SWEEP_START - 20000, 1)],
-  ['holds a sample that is not a number', () => replace_sample(FRAME_COUNT - 60000, NaN)],
-  ['has a DC offset', () => clean_samples.map((sample) => sample + 0.1)]
-])('a recording that %s gives the same RT60', async (_, create_samples) => {
-  const { draft } = await capture_samples(create_samples(), { device: 'usb' })
-  expect(get_error_percent(draft.metadata.rt60Sec, 1)).toBeLessThan(2)
-})
-
-test.each([
-  ['silence', () => new Float32Array(FRAME_COUNT), NO_TONE],
-  ['noise', () => create_white_noise({ frame_count: FRAME_COUNT, seed: 1, rms: 0.01 }), NO_TONE],
-  ['half a sweep', () => clean_samples.subarray(0, 4.5 * 48000), 'The recording is too short'],
-  ['no frames', () => new Float32Array(0), 'The recording is too short']
-])('a recording of %s fails with a message', async (_, create_samples, message) => {
-  const capture = capture_samples(create_samples(), { device: 'usb' })
-  await expect(capture).rejects.toMatchObject({ name: 'UserError', message })
-})
-
 describe('a space without reverb', () => {
   let draft
   beforeAll(async () => {
@@ -243,16 +194,4 @@ describe('a space without reverb', () => {
   test('raises the low-signal warning', () => {
     expect(draft.warnings).toEqual([WARNINGS.low_signal])
   })
-})
-
-test('a sample at -0.1 dBFS fails the capture in the push that holds it', () => {
-  const channels = [replace_sample(SWEEP_START, -(10 ** (-0.1 / 20))).subarray(0, SWEEP_START + 1)]
-  expect(() => run_steps(create_pipeline().push({ channels })))
-    .toThrow('Too loud — move the phone away or lower the volume')
-})
-
-test.each([[FRAME_COUNT - 1, false], [FRAME_COUNT, true]])('after %d frames is_complete is %s', (count, expected) => {
-  const pipeline = create_pipeline()
-  run_steps(pipeline.push({ channels: [clean_samples.subarray(0, count)] }))
-  expect(pipeline.get_status().is_complete).toBe(expected)
 })
